@@ -1,0 +1,1 @@
+"""The Doorpath server. `doorpath.app.create_app` builds the application."""

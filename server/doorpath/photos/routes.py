@@ -1,0 +1,3 @@
+from doorpath.routing import create_blueprint
+
+blueprint = create_blueprint("photos", __name__)

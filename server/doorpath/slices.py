@@ -1,0 +1,30 @@
+"""What each slice adds to the application. Importing a slice also registers its models."""
+
+from doorpath.addresses import commands as address_commands
+from doorpath.addresses import models as address_models  # noqa: F401
+from doorpath.addresses import routes as address_routes
+from doorpath.buildings import models as building_models  # noqa: F401
+from doorpath.contributions import models as contribution_models  # noqa: F401
+from doorpath.contributions import routes as contribution_routes
+from doorpath.contributions import tasks as contribution_tasks
+from doorpath.photos import models as photo_models  # noqa: F401
+from doorpath.photos import routes as photo_routes
+from doorpath.photos import tasks as photo_tasks
+from doorpath.stop_lists import models as stop_list_models  # noqa: F401
+from doorpath.stop_lists import routes as stop_list_routes
+from doorpath.stop_lists import tasks as stop_list_tasks
+
+API_BLUEPRINTS = [
+    address_routes.blueprint,
+    stop_list_routes.blueprint,
+    contribution_routes.blueprint,
+    photo_routes.blueprint,
+]
+
+COMMAND_BLUEPRINTS = [address_commands.blueprint]
+
+BEAT_SCHEDULE = {
+    **stop_list_tasks.BEAT_SCHEDULE,
+    **contribution_tasks.BEAT_SCHEDULE,
+    **photo_tasks.BEAT_SCHEDULE,
+}

@@ -1,0 +1,26 @@
+"""An SMTP server on loopback that keeps what it receives."""
+
+import email
+import email.policy
+
+from aiosmtpd.controller import Controller
+
+from tests.services import find_free_port
+
+
+class MailServer:
+    def __init__(self):
+        self.port = find_free_port()
+        self.messages = []
+        self._controller = None
+
+    def start(self):
+        self._controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
+        self._controller.start()
+
+    def stop(self):
+        self._controller.stop()
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
+        return "250 OK"
