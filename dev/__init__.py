@@ -1,0 +1,1 @@
+"""Development tools. No release contains them."""

@@ -1,0 +1,1 @@
+"""The development server: stand-ins, test logins and demo data."""

@@ -1,0 +1,1 @@
+"""Demo organizations, their members and their data."""

@@ -1,0 +1,1 @@
+"""The invented district in which the demo organizations deliver."""

@@ -1,0 +1,1 @@
+"""Drawn pictures that stand in for photos and logos."""
