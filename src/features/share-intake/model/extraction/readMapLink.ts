@@ -1,0 +1,61 @@
+import {parseCoordinates} from '../parseCoordinates';
+import {findAddresses} from './findAddresses';
+
+export const LINK_PATTERN =
+  /\b((?:https?:\/\/|www\.|geo:|google\.navigation:|(?:comgooglemaps|maps|waze):\/\/)[^\s<>"]+)/i;
+
+const MAX_LINK_LENGTH = 2048;
+const MAP_LINK =
+  /^(?:geo:|google\.navigation:|comgooglemaps:|maps:|waze:|(?:https?:\/\/)?(?:www\.|ul\.)?(?:maps\.(?:google|apple)\.|google\.[a-z.]+\/maps|bing\.com\/maps|waze\.com\/|openstreetmap\.org\/))/i;
+
+/** Where a link can state its destination, most specific first. Groups join as "lat,lng". */
+const DESTINATION_PATTERNS = [
+  /[?&](?:destination|daddr|address)=([^&#]+)/,
+  /[?&:](?:q|query|where1)=(?:loc:)?([^&#]+)/,
+  /\/maps\/(?:place|search)\/([^/?@]+)/,
+  /\/maps\/dir\/(?:[^/?@]*\/)*?([^/?@]+)\/?(?:@|data=|\?|$)/,
+  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
+  /[?&](?:ll=|coordinate=|to=ll\.)([^&#]+)/,
+  /^geo:(-?[\d.]+),(-?[\d.]+)/i,
+  /\/@(-?[\d.]+),(-?[\d.]+)/,
+  /#map=\d+\/(-?[\d.]+)\/(-?[\d.]+)/,
+];
+
+function decodeValue(value: string): string {
+  try {
+    return decodeURIComponent(value.replace(/\+/g, ' '));
+  } catch {
+    // A truncated percent escape: another pattern may still give coordinates.
+    return '';
+  }
+}
+
+function readDestination(value: string): string | undefined {
+  // Android appends a label to coordinates: "52.37,4.89(Depot)".
+  const point = parseCoordinates(value.split('(')[0] ?? '');
+  if (!point) {
+    return findAddresses(value)[0];
+  }
+  // "geo:0,0" means that the link has no coordinates.
+  return point.lat === 0 && point.lng === 0
+    ? undefined
+    : `${point.lat}, ${point.lng}`;
+}
+
+/** Returns a map link's address or "lat, lng" as one element; none for any other link. */
+export function readMapLink(link: string): string[] {
+  if (link.length > MAX_LINK_LENGTH || !MAP_LINK.test(link)) {
+    return [];
+  }
+  const trimmedLink = link.replace(/[.,;!)]{1,3}$/, '');
+  for (const pattern of DESTINATION_PATTERNS) {
+    const groups = pattern.exec(trimmedLink)?.slice(1);
+    const destination =
+      groups && readDestination(decodeValue(groups.join(',')));
+    if (destination) {
+      return [destination];
+    }
+  }
+  return [];
+}
