@@ -1,5 +1,6 @@
 """The Celery application, and enqueueing that waits for the commit."""
 
+from datetime import timedelta
 from typing import Any
 
 import structlog
@@ -37,6 +38,15 @@ def create_celery(app: Flask, settings: Settings, beat_schedule: dict[str, Any])
     )
     celery.set_default()
     return celery
+
+
+def build_schedule_entry(task: "Task[Any, Any]", interval: timedelta) -> dict[str, Any]:
+    """Schedule `task` for beat. A run expires when the next is due, so that none pile up."""
+    return {
+        "task": task.name,
+        "schedule": interval,
+        "options": {"expires": interval.total_seconds()},
+    }
 
 
 def enqueue_after_commit(task: "Task[Any, Any]", *args: str) -> None:

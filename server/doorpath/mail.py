@@ -3,10 +3,16 @@
 import smtplib
 import ssl
 
+import structlog
 from flask import current_app
 from flask_mail import Connection, Mail, Message
 
+from doorpath.outbox import DeferredError
+
 SMTP_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_FAILURE_STATUS = 500
+
+logger = structlog.get_logger()
 
 
 class VerifiedConnection(Connection):
@@ -32,6 +38,21 @@ mail = VerifiedMail()
 
 
 def send_text_mail(recipient: str, subject: str, body: str) -> None:
-    """Send a plain-text message. Failures raise `OSError`, the base of smtplib's errors."""
-    single_line_subject = " ".join(subject.split())
-    mail.send(Message(subject=single_line_subject, recipients=[recipient], body=body))
+    """Send a plain-text message.
+
+    A permanent refusal of the recipient or the message is logged, since a retry cannot help.
+    A temporary one raises `DeferredError`, and a failure of the server raises `OSError`.
+    """
+    try:
+        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+    except smtplib.SMTPRecipientsRefused as error:
+        [(status, _)] = error.recipients.values()
+        handle_refusal(status)
+    except smtplib.SMTPDataError as error:
+        handle_refusal(error.smtp_code)
+
+
+def handle_refusal(status: int) -> None:
+    if status < MIN_PERMANENT_FAILURE_STATUS:
+        raise DeferredError(f"The SMTP server answered {status}")
+    logger.warning("mail_refused", smtp_status=status)

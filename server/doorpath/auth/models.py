@@ -55,15 +55,14 @@ class UserSession(Base):
 
 
 class SignInCode(Base):
-    """The latest sign-in code requested for an email address."""
+    """A requested sign-in code. Only the latest one for an email address is valid."""
 
     __tablename__ = "sign_in_codes"
     __table_args__ = (CheckConstraint("attempt_count >= 0", name="attempt_count"),)
 
     id: Mapped[UuidPrimaryKey]
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str] = mapped_column(index=True)
     code_hash: Mapped[str | None] = mapped_column(comment="Null until the mail task draws it.")
     attempt_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
-    sent_at: Mapped[datetime | None]

@@ -72,7 +72,7 @@ class Building(ResponseModel):
         description="The address of `directionsBuildingId` when that is a neighbour."
     )
     unlock_expires_at: datetime | None
-    is_requested: bool = Field(description="Whether a request for this building is open.")
+    is_requested: bool = Field(description="Whether the caller has an open request for it.")
     counts: DirectionsCounts
     directions: Directions | None = Field(
         description="This building's own directions; null while locked or without data."
