@@ -1,3 +1,5 @@
+const {SETTING_NAMES} = require('./scripts/buildSettings');
+
 module.exports = api => {
   // Jest has no style sheet, so className stays a plain prop there.
   const isTest = api.env('test');
@@ -9,7 +11,9 @@ module.exports = api => {
     ],
     plugins: [
       ['module-resolver', {alias: {'@': './src'}}],
-      ...(isTest ? ['react-native-worklets/plugin'] : []),
+      isTest
+        ? 'react-native-worklets/plugin'
+        : ['transform-inline-environment-variables', {include: SETTING_NAMES}],
     ],
   };
 };
