@@ -1,0 +1,65 @@
+import {test as base, type BrowserContext, expect} from '@playwright/test';
+
+import {ConsoleMonitor} from './consoleMonitor';
+import {Device} from './Device';
+import {
+  createOrganization,
+  type OrganizationOptions,
+  type TestOrganization,
+} from './devServer';
+import type {SceneOptions} from './sceneOptions';
+
+interface Fixtures extends SceneOptions {
+  consoleMonitor: ConsoleMonitor;
+  /** The phone that shows `page`. */
+  device: Device;
+  /** Adds a phone with its own storage. */
+  createDevice: () => Promise<Device>;
+  /** A new organization with the demo data and a user of each role. */
+  organization: TestOrganization;
+  createOrganization: (
+    options?: OrganizationOptions,
+  ) => Promise<TestOrganization>;
+}
+
+export const test = base.extend<Fixtures>({
+  sceneMode: ['quick', {option: true}],
+
+  baseURL: ({}, provide) => provide(process.env.E2E_PREVIEW_URL),
+
+  consoleMonitor: [
+    async ({context}, provide) => {
+      const monitor = new ConsoleMonitor();
+      monitor.watch(context);
+      await provide(monitor);
+      expect(monitor.getUnexpectedMessages(), 'console output').toEqual([]);
+    },
+    {auto: true},
+  ],
+
+  device: ({page}, provide) => provide(new Device(page)),
+
+  async createDevice({browser, consoleMonitor}, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      consoleMonitor.watch(context);
+      return new Device(await context.newPage());
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  createOrganization: ({sceneMode}, provide) =>
+    provide(options =>
+      createOrganization({
+        ...options,
+        ...(sceneMode === 'yellow' && {primaryColor: '#FFD600'}),
+      }),
+    ),
+
+  organization: async ({createOrganization: create}, provide) =>
+    provide(await create()),
+});
+
+export {expect};
