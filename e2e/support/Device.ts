@@ -18,12 +18,12 @@ export class Device {
   /** Starts the app: signed in with a `session`, otherwise as it was left. */
   async launch(
     session?: DevSession,
-    options: Omit<LaunchOptions, 'session'> = {},
+    options: Omit<LaunchOptions, 'sessionToken'> = {},
   ): Promise<void> {
     await this.page.goto(
       createLaunchUrl({
         ...options,
-        session: session && {token: session.token, user: session.user},
+        sessionToken: session?.token,
       }),
     );
   }

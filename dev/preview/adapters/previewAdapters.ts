@@ -1,6 +1,7 @@
 import type {Adapters} from '@/shared/adapters/types';
 
 import {MapView} from '../map/MapView';
+import {backButton} from './backButton';
 import {CameraView} from './CameraView';
 import {externalLinks} from './externalLinks';
 import {files} from './files';
@@ -24,6 +25,7 @@ export const previewAdapters: Adapters = {
   location: deviceLocation,
   connectivity,
   appState,
+  backButton,
   images,
   textRecognition,
   shareReceiver,

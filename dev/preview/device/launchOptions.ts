@@ -1,11 +1,10 @@
-import type {DevSession} from '../devApiTypes';
 import type {DeviceSettings} from './types';
 
 /** Applied once, before the app starts. */
 export interface LaunchOptions {
   settings?: Partial<DeviceSettings>;
   /** Starts the app signed in. */
-  session?: DevSession;
+  sessionToken?: string;
   /** Starts the app from the share sheet. */
   sharedText?: string;
 }

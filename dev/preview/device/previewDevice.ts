@@ -1,3 +1,4 @@
+import {pressBackButton} from '../adapters/backButton';
 import {eraseFiles} from '../adapters/files';
 import {deliverShare} from '../adapters/shareReceiver';
 import {eraseStorage} from '../adapters/storage';
@@ -7,6 +8,7 @@ import type {PreviewDevice} from './types';
 
 export const previewDevice: PreviewDevice = {
   settings: useDeviceSettings,
+  pressBackButton,
   shareText: text => deliverShare({type: 'text', text}),
   shareImage: uri => deliverShare({type: 'image', uri}),
   async shareScreenshot(lines) {

@@ -23,6 +23,8 @@ export interface DeviceSettings {
 /** What the panel and the end-to-end tests can do to the simulated phone. */
 export interface PreviewDevice {
   settings: StoreApi<DeviceSettings>;
+  /** Android's back button, as far as it closes sheets and dialogs. */
+  pressBackButton(): void;
   shareText(text: string): void;
   shareImage(uri: string): void;
   /** Shares a drawn delivery screenshot that contains `lines`. */

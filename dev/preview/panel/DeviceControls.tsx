@@ -83,6 +83,11 @@ export function DeviceControls({device, restartApp}: DeviceControlsProps) {
           </label>
         ))}
         <footer>
+          <button
+            title="Closes a sheet or dialog, as does Escape"
+            onClick={() => device.pressBackButton()}>
+            Back
+          </button>
           <button onClick={restartApp}>Restart app</button>
           <button onClick={() => device.eraseAppData().then(restartApp)}>
             Erase app data

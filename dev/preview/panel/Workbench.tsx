@@ -33,7 +33,9 @@ export function Workbench() {
         </header>
         {device && (
           <div className="cards">
-            <TestLogins onSignIn={session => launchApp({session})} />
+            <TestLogins
+              onSignIn={({token}) => launchApp({sessionToken: token})}
+            />
             <MailInbox />
             <DeviceControls device={device} restartApp={() => launchApp()} />
             <ShareControls device={device} />
