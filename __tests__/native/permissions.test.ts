@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import {checkMultiple, requestMultiple} from 'react-native-permissions';
 
-import {permissions} from '@/native/permissions';
+import {createPermissions} from '@/native/permissions';
 
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
@@ -9,6 +9,12 @@ jest.mock('react-native-permissions', () =>
 
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
+
+let permissions;
+
+beforeEach(() => {
+  permissions = createPermissions();
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -37,4 +43,23 @@ test.each([
   checkMultiple.mockResolvedValue({'ios.permission.CAMERA': status});
 
   expect(await permissions.check('camera')).toBe(expected);
+});
+
+describe('after Android has blocked a request', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    requestMultiple.mockResolvedValue({[FINE]: 'blocked', [COARSE]: 'blocked'});
+    checkMultiple.mockResolvedValue({[FINE]: 'denied', [COARSE]: 'denied'});
+    await permissions.request('location');
+  });
+
+  test('a check reports the permission as blocked', async () => {
+    expect(await permissions.check('location')).toBe('blocked');
+  });
+
+  test('a visit to the system settings allows another request', async () => {
+    await permissions.openSettings();
+
+    expect(await permissions.check('location')).toBe('denied');
+  });
 });

@@ -10,7 +10,7 @@ import {images} from './images';
 import {openKeyValueStorage} from './keyValueStorage';
 import {createLocation} from './location';
 import {createMapView} from './map/createMapView';
-import {permissions} from './permissions';
+import {createPermissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {shareReceiver} from './shareReceiver';
 import {SystemBars} from './SystemBars';
@@ -24,6 +24,8 @@ interface AdapterSettings {
 }
 
 export function createAdapters(settings: AdapterSettings): Adapters {
+  const permissions = createPermissions();
+
   return {
     MapView: createMapView(settings.mapboxToken),
     CameraView,

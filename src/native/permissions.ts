@@ -49,10 +49,34 @@ function combineStatuses(
   return statuses.includes('denied') ? 'denied' : 'blocked';
 }
 
-export const permissions: Permissions = {
-  check: async permission =>
-    combineStatuses(await checkMultiple(getSystemPermissions(permission))),
-  request: async permission =>
-    combineStatuses(await requestMultiple(getSystemPermissions(permission))),
-  openSettings: () => openSettings('application'),
-};
+export function createPermissions(): Permissions {
+  // Android reports `blocked` only for a request. A check says `denied`.
+  const blockedPermissions = new Set<Permission>();
+
+  return {
+    async check(permission) {
+      const status = combineStatuses(
+        await checkMultiple(getSystemPermissions(permission)),
+      );
+      return status === 'denied' && blockedPermissions.has(permission)
+        ? 'blocked'
+        : status;
+    },
+
+    async request(permission) {
+      const status = combineStatuses(
+        await requestMultiple(getSystemPermissions(permission)),
+      );
+      if (status === 'blocked') {
+        blockedPermissions.add(permission);
+      }
+      return status;
+    },
+
+    openSettings() {
+      // The user may choose "Ask every time" there.
+      blockedPermissions.clear();
+      return openSettings('application');
+    },
+  };
+}
