@@ -3,9 +3,10 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from doorpath.addresses import identity
+from doorpath.addresses.address import Address
 from doorpath.auth.models import User
 from doorpath.buildings.models import (
-    Building,
     BuildingStatus,
     Marker,
     MarkerType,
@@ -57,16 +58,11 @@ def create_building(organization, street="Mannerheimintie", house_number="5", **
         "lat": DEFAULT_LAT,
         "lng": DEFAULT_LNG,
     }
-    columns = defaults | columns
-    formatted_address = f"{street} {house_number}, {columns['postcode']} {columns['city']}"
-    return save(
-        Building(
-            organization_id=organization.id,
-            street=street,
-            house_number=house_number,
-            **{"formatted_address": formatted_address} | columns,
-        )
-    )
+    parts = {name: columns.pop(name, value) for name, value in defaults.items()}
+    building = identity.create_building(organization.id, Address(street, house_number, **parts))
+    for name, value in columns.items():
+        setattr(building, name, value)
+    return save(building)
 
 
 def create_available_building(organization, photo=None, **columns):

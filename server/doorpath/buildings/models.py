@@ -3,15 +3,20 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    BigInteger,
     CheckConstraint,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
     String,
     UniqueConstraint,
+    literal_column,
+    text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from doorpath.addresses.address import Address
+from doorpath.addresses.models import Key
 from doorpath.database import Base, CreationTime, UuidPrimaryKey
 
 
@@ -39,7 +44,10 @@ class StepKind(StrEnum):
 
 
 class Building(Base):
-    """An address record. It is a draft at version 0 until a contribution is approved."""
+    """An address record. It is a draft at version 0 until a contribution is approved.
+
+    Set its address through `addresses.identity`, which maintains the search index.
+    """
 
     __tablename__ = "buildings"
     __table_args__ = (
@@ -47,6 +55,15 @@ class Building(Base):
         CheckConstraint("abs(lat) <= 90 AND abs(lng) <= 180", name="coordinates"),
         CheckConstraint("status = 'draft' OR lat IS NOT NULL", name="available_has_coordinates"),
         CheckConstraint("version >= 0", name="version"),
+        Index(None, "street_section_id", "number_key"),
+        Index(
+            "ix_buildings_available",
+            "organization_id",
+            "number_key",
+            "lat",
+            postgresql_where=text("status = 'available'"),
+        ),
+        Index(None, "geocoder_id", postgresql_where=text("geocoder_id IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -60,7 +77,9 @@ class Building(Base):
     city: Mapped[str] = mapped_column(default="")
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    geocoder_id: Mapped[str | None]
+    street_section_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("street_sections.id"))
+    number_key: Mapped[Key]
+    geocoder_id: Mapped[Key | None] = mapped_column(comment="The id in the imported file.")
     status: Mapped[BuildingStatus] = mapped_column(default=BuildingStatus.DRAFT)
     version: Mapped[int] = mapped_column(default=0)
     last_verified_at: Mapped[datetime | None]
@@ -71,6 +90,14 @@ class Building(Base):
     steps: Mapped[list["Step"]] = relationship(
         order_by="Step.order", cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def address(self) -> Address:
+        return Address(self.street, self.house_number, self.postcode, self.city, self.lat, self.lng)
+
+
+# A constant and not a parameter, so that a prepared statement can use `ix_buildings_available`.
+IS_AVAILABLE = Building.status == literal_column("'available'")
 
 
 class Marker(Base):

@@ -1,0 +1,271 @@
+"""The queries that fetch candidate streets and buildings. Each is built once and is bounded."""
+
+from collections.abc import Iterable, Sequence
+from typing import Any, NamedTuple
+
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    FromClause,
+    Integer,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from doorpath.addresses.address import Position
+from doorpath.addresses.models import StreetSection, StreetTerm
+from doorpath.addresses.sql import MAX_CHARACTER, build_distance, build_record_set, inline_number
+from doorpath.auth.identity import Member
+from doorpath.buildings.availability import build_member_parameters, select_with_availability
+from doorpath.buildings.models import IS_AVAILABLE, Building, Marker, MarkerType
+from doorpath.database import db
+
+MAX_NAMES_PER_TERM = 20
+MAX_SECTIONS = 250
+MAX_LISTED_SECTIONS = 5
+MAX_BUILDINGS = 12
+
+# Costs are in the unit of `similarity.py`, where one typo costs 1.
+DISTANCE_COST_PER_DECADE = 0.25
+UNKNOWN_DISTANCE_METERS = 20_000
+UNNAMED_LOCALITY_COST = 2
+OTHER_NUMBER_COST = 4
+
+_ORGANIZATION_ID = bindparam("organization_id")
+_END_OF_RANGE = literal_column(f"'{MAX_CHARACTER}'", Text)
+_END_OF_NUMBER_RANGE = literal_column("'0'", Text)
+
+
+class StreetLookup(NamedTuple):
+    """A street to fetch buildings from. Rows carry its list index as `lookup_index`."""
+
+    street_key: str
+    base_number: str
+    cost: float
+
+
+class Preferences(NamedTuple):
+    """Decides which rows to keep when more match than a query returns."""
+
+    origin: Position
+    number_keys: list[str]
+    city_keys: list[str]
+    postcode_keys: list[str]
+
+
+def _has_prefix(key: SQLColumnExpression[str], prefix: ColumnElement[str]) -> ColumnElement[bool]:
+    return and_(key >= prefix, key < prefix + _END_OF_RANGE)
+
+
+def _is_in_list(key: SQLColumnExpression[str], name: str) -> ColumnElement[bool]:
+    # The subquery hides the list's length from the planner; see `build_record_set`.
+    values = select(bindparam(name, type_=ARRAY(Text))).scalar_subquery()
+    return key == any_(values.cast(ARRAY(Text)))
+
+
+def _add_cost_unless(condition: ColumnElement[bool], cost: int) -> ColumnElement[Any]:
+    return case((condition, inline_number(0)), else_=inline_number(cost))
+
+
+def _build_distance_cost(
+    lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    origin = bindparam("lat", type_=Float), bindparam("lng", type_=Float)
+    distance = func.coalesce(
+        build_distance(lat, lng, *origin), inline_number(UNKNOWN_DISTANCE_METERS)
+    )
+    decades = func.log(inline_number(1) + distance * inline_number(0.001))
+    return decades * inline_number(DISTANCE_COST_PER_DECADE)
+
+
+def _select_sections(lookups: FromClause, sections: FromClause, limit: int) -> Subquery:
+    """Select the best `limit` rows of `sections`, a lateral subquery on `lookups`."""
+    is_named = or_(
+        _is_in_list(sections.c.city_key, "city_keys"),
+        _is_in_list(sections.c.postcode_key, "postcode_keys"),
+    )
+    cost = lookups.c.cost + _add_cost_unless(is_named, UNNAMED_LOCALITY_COST)
+    return (
+        select(sections, lookups.c.lookup_index, lookups.c.base_number, cost.label("cost"))
+        .select_from(lookups.join(sections, true()))
+        .order_by(cost + _build_distance_cost(sections.c.lat, sections.c.lng))
+        .limit(inline_number(limit))
+        .subquery("best_sections")
+    )
+
+
+def _select_record_columns(sections: FromClause) -> Select[Any]:
+    unit_ranges = select(func.string_agg(Marker.unit_ranges, literal_column("','"))).where(
+        Marker.building_id == Building.id, Marker.type == MarkerType.DOOR
+    )
+    return select(
+        Building.id,
+        Building.formatted_address,
+        Building.number_key,
+        Building.lat,
+        Building.lng,
+        sections.c.street_key,
+        sections.c.postcode_key,
+        sections.c.city_key,
+        case((IS_AVAILABLE, unit_ranges.scalar_subquery())).label("unit_ranges"),
+    )
+
+
+def _build_building_query(*, by_postcode: bool, by_number: bool) -> Select[Any]:
+    lookups = build_record_set(
+        "lookups", lookup_index=Integer, key=Text, base_number=Text, cost=Float
+    )
+    matching = select(StreetSection).where(StreetSection.organization_id == _ORGANIZATION_ID)
+    if by_postcode:
+        matching = (
+            matching.where(_has_prefix(StreetSection.postcode_key, lookups.c.key))
+            .order_by(StreetSection.postcode_key)
+            .limit(inline_number(MAX_SECTIONS))
+        )
+    else:
+        # OFFSET keeps the subquery a nested loop, whatever the table statistics say.
+        matching = matching.where(StreetSection.street_key == lookups.c.key).offset(
+            inline_number(0)
+        )
+    section_limit = MAX_SECTIONS if by_number else MAX_LISTED_SECTIONS
+    sections = _select_sections(lookups, matching.lateral("sections"), section_limit)
+
+    in_section = _select_record_columns(sections).where(Building.street_section_id == sections.c.id)
+    if by_number:
+        in_section = in_section.where(
+            Building.number_key >= sections.c.base_number,
+            Building.number_key < sections.c.base_number + _END_OF_NUMBER_RANGE,
+        )
+    buildings = in_section.offset(inline_number(0)).correlate(sections).lateral("numbers")
+    distance_cost = _build_distance_cost(buildings.c.lat, buildings.c.lng)
+    is_typed_number = _is_in_list(buildings.c.number_key, "number_keys")
+    number_cost = _add_cost_unless(is_typed_number, OTHER_NUMBER_COST)
+    return select_with_availability(
+        select(buildings, sections.c.lookup_index, distance_cost.label("distance_cost"))
+        .select_from(sections.join(buildings, true()))
+        .order_by(sections.c.cost + distance_cost + number_cost)
+        .limit(inline_number(MAX_BUILDINGS))
+        .subquery("records")
+    )
+
+
+def _build_exact_query() -> Select[Any]:
+    lookups = build_record_set("lookups", street_key=Text, number_key=Text)
+    sections = StreetSection.__table__
+    records = (
+        _select_record_columns(sections)
+        .join_from(StreetSection, Building)
+        .where(
+            StreetSection.organization_id == _ORGANIZATION_ID,
+            StreetSection.street_key == lookups.c.street_key,
+            Building.number_key == lookups.c.number_key,
+        )
+        .offset(inline_number(0))
+        .lateral("matches")
+    )
+    return select_with_availability(
+        select(records).select_from(lookups.join(records, true())).subquery("records")
+    )
+
+
+def _build_street_name_query() -> Select[Any]:
+    prefixes = build_record_set("prefixes", prefix=Text, is_nearby=Integer)
+    terms = (
+        select(StreetTerm.street)
+        .where(
+            StreetTerm.organization_id == _ORGANIZATION_ID,
+            _has_prefix(StreetTerm.term, prefixes.c.prefix),
+        )
+        .order_by(StreetTerm.term)
+        .limit(inline_number(MAX_NAMES_PER_TERM))
+        .lateral("terms")
+    )
+    return (
+        select(terms.c.street, func.max(prefixes.c.is_nearby))
+        .select_from(prefixes.join(terms, true()))
+        .group_by(terms.c.street)
+    )
+
+
+_BUILDING_QUERIES = {
+    (by_postcode, by_number): _build_building_query(by_postcode=by_postcode, by_number=by_number)
+    for by_postcode in (False, True)
+    for by_number in (False, True)
+}
+_EXACT_QUERY = _build_exact_query()
+_STREET_NAME_QUERY = _build_street_name_query()
+_CITIES = build_record_set("cities", city_key=Text)
+_CITY_QUERY = select(_CITIES.c.city_key).where(
+    exists()
+    .where(
+        StreetSection.organization_id == _ORGANIZATION_ID,
+        StreetSection.city_key == _CITIES.c.city_key,
+    )
+    .correlate(_CITIES)
+)
+
+
+def _fetch_rows(query: Select[Any], member: Member, **parameters: object) -> Sequence[Row[Any]]:
+    return (
+        db.session.connection().execute(query, build_member_parameters(member) | parameters).all()
+    )
+
+
+def fetch_buildings(
+    member: Member, lookups: list[StreetLookup], preferences: Preferences, by_postcode: bool = False
+) -> Sequence[Row[Any]]:
+    """Fetch the best buildings of `lookups`, which either all have a base number or none has.
+
+    With `by_postcode`, each `street_key` is the prefix of a postcode key instead.
+    """
+    return _fetch_rows(
+        _BUILDING_QUERIES[by_postcode, bool(lookups[0].base_number)],
+        member,
+        lookups=[
+            {"lookup_index": index, "key": key, "base_number": base_number, "cost": cost}
+            for index, (key, base_number, cost) in enumerate(lookups)
+        ],
+        lat=preferences.origin.lat,
+        lng=preferences.origin.lng,
+        number_keys=preferences.number_keys,
+        city_keys=preferences.city_keys,
+        postcode_keys=preferences.postcode_keys,
+    )
+
+
+def fetch_exact_buildings(member: Member, keys: Iterable[tuple[str, str]]) -> Sequence[Row[Any]]:
+    """Fetch every building that has one of the (street key, number key) pairs."""
+    lookups = [{"street_key": street, "number_key": number} for street, number in keys]
+    return _fetch_rows(_EXACT_QUERY, member, lookups=lookups)
+
+
+def fetch_street_names(
+    member: Member, prefixes: set[str], nearby_prefixes: set[str]
+) -> dict[str, bool]:
+    """Map each street name under the term prefixes to whether one of `nearby_prefixes` has it."""
+    records = [
+        {"prefix": prefix, "is_nearby": int(prefix in nearby_prefixes)}
+        for prefix in prefixes | nearby_prefixes
+    ]
+    rows = _fetch_rows(_STREET_NAME_QUERY, member, prefixes=records)
+    return {street: bool(is_nearby) for street, is_nearby in rows}
+
+
+def fetch_known_cities(member: Member, city_keys: Iterable[str]) -> frozenset[str]:
+    """Return those of `city_keys` in which the organization has addresses."""
+    rows = _fetch_rows(_CITY_QUERY, member, cities=[{"city_key": key} for key in city_keys])
+    return frozenset(city_key for (city_key,) in rows)

@@ -1,0 +1,120 @@
+"""How well a stored building fits one reading of typed text. Search and matching share this."""
+
+from enum import IntEnum
+from typing import Any, NamedTuple
+
+from sqlalchemy import Row
+
+from doorpath.addresses.house_numbers import HouseNumber
+from doorpath.addresses.locality import LocalityFit, TypedLocality, compare_locality, is_city_named
+from doorpath.addresses.normalization import Word
+from doorpath.addresses.parser import ParsedAddress, Reading
+from doorpath.addresses.units import is_unit_listed
+from doorpath.addresses.vocabulary import DIRECTIONS, LEGAL_FORMS
+
+
+class NumberFit(IntEnum):
+    """How a record's house number compares with the typed one, best first."""
+
+    EXACT = 0
+    WITH_UNIT = 1
+    """The typed number is the record's, followed by one of its units."""
+    UNLISTED_UNIT = 2
+    """The typed number is the record's with a suffix: "83a" for the record "83"."""
+    DIFFERENT = 3
+
+
+class Boundary(IntEnum):
+    """Whether the words next to the matched street can belong to its name, best first."""
+
+    CLEAR = 0
+    UNCLEAR = 1
+    """As for the record "Landstraße 3" and the text "Untere Landstraße 3"."""
+    INSIDE_NAME = 2
+    """As for the record "7th Avenue" and the text "7th Avenue South"."""
+
+
+class Comparison(NamedTuple):
+    number: NumberFit
+    locality: LocalityFit
+    boundary: Boundary
+    unit: str | None
+
+    @property
+    def is_same_number(self) -> bool:
+        return self.number <= NumberFit.WITH_UNIT
+
+    @property
+    def is_exact(self) -> bool:
+        """Whether the text names this record, given that the street keys are equal."""
+        return (
+            self.is_same_number
+            and self.locality <= LocalityFit.COMPATIBLE
+            and self.boundary is Boundary.CLEAR
+        )
+
+
+def _compare_number(numbers: list[HouseNumber], row: Row[Any]) -> tuple[NumberFit, str | None]:
+    if not numbers:
+        return NumberFit.EXACT, None
+    number = next((number for number in numbers if number.key == row.number_key), None)
+    if number is None:
+        return NumberFit.DIFFERENT, None
+    if number.unit is None:
+        return NumberFit.EXACT, None
+    if number.needs_listed_unit and not is_unit_listed(number.unit, row.unit_ranges or ""):
+        return NumberFit.UNLISTED_UNIT, number.unit
+    return NumberFit.WITH_UNIT, number.unit
+
+
+def _ends_street_name(word: Word) -> bool:
+    return word.is_street_type or word.canonical in DIRECTIONS
+
+
+def _check_street_start(reading: Reading, names_city: bool) -> Boundary:
+    if not reading.has_adjacent_leading or not reading.layout.is_street_first:
+        return Boundary.CLEAR
+    previous = reading.leading[-1]
+    if previous.word.folded in LEGAL_FORMS or names_city:
+        return Boundary.CLEAR
+    is_hyphenated = reading.street[0].separator == "-"
+    return Boundary.INSIDE_NAME if is_hyphenated or previous.word.is_generic else Boundary.UNCLEAR
+
+
+def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
+    if not reading.trailing or reading.layout.is_street_first or names_city:
+        return Boundary.CLEAR
+    following = reading.trailing[0]
+    if "," in following.separator or (following.is_number and len(following.word.folded) > 3):
+        return Boundary.CLEAR
+    if _ends_street_name(following.word) or following.separator == "-":
+        return Boundary.INSIDE_NAME
+    if _ends_street_name(reading.street[-1].word) and not following.is_number:
+        return Boundary.CLEAR
+    dropped = reading.trailing[: len(reading.layout.street_range) - len(reading.street)]
+    has_street_type = any(token.word.is_street_type for token in dropped)
+    return Boundary.INSIDE_NAME if has_street_type else Boundary.UNCLEAR
+
+
+def _check_boundary(reading: Reading, locality: TypedLocality, city_key: str) -> Boundary:
+    if not reading.leading and not reading.trailing:
+        return Boundary.CLEAR
+    city_words = city_key.split() if is_city_named(locality, city_key) else [""]
+    city_precedes = bool(reading.leading) and reading.leading[-1].word.canonical == city_words[-1]
+    city_follows = bool(reading.trailing) and reading.trailing[0].word.canonical == city_words[0]
+    return max(
+        _check_street_start(reading, city_precedes), _check_street_end(reading, city_follows)
+    )
+
+
+def compare_record(
+    parsed: ParsedAddress, reading: Reading, locality: TypedLocality, row: Row[Any]
+) -> Comparison:
+    """Compare `row`, a building from `candidates.py`, in everything but the street name."""
+    number_fit, implied_unit = _compare_number(reading.layout.numbers, row)
+    return Comparison(
+        number=number_fit,
+        locality=compare_locality(locality, row.postcode_key, row.city_key),
+        boundary=_check_boundary(reading, locality, row.city_key),
+        unit=" ".join(filter(None, (implied_unit, parsed.unit))) or None,
+    )

@@ -1,0 +1,145 @@
+"""The locality in typed text, and how it compares with the locality of a record."""
+
+import re
+from enum import IntEnum
+from typing import NamedTuple
+
+from rapidfuzz.distance import OSA
+
+from doorpath.addresses.address import is_same_city, is_same_postcode
+from doorpath.addresses.normalization import Token, normalize_postcode
+from doorpath.addresses.parser import ALPHANUMERIC_POSTCODE, ParsedAddress, Reading
+
+MAX_CITY_WORDS = 5
+MIN_TYPO_CITY_LENGTH = 5
+
+_POSTCODE_PATTERN = re.compile(
+    rf"\b(?:{ALPHANUMERIC_POSTCODE})\b"
+    r"""| \b(?:
+        \d{5}-\d{3,4} | \d{4}-\d{3} | \d{2}-\d{3} | \d{3}-\d{4} | \d{3}\ \d{2}
+        | \d{4}(?:[a-z]{2} | \ (?-i:[A-Z]{2}) | \ (?!de|la|le|el|st)[a-z]{2}(?=\ |,|$))
+        | \d{3,7}
+    )\b""",
+    re.IGNORECASE | re.VERBOSE,
+)
+_COUNTRY_WORDS = frozenset({"usa"})
+
+
+class LocalityFit(IntEnum):
+    """How a record's locality compares with the typed one, best first."""
+
+    CONFIRMED = 0
+    COMPATIBLE = 1
+    """One of the two is blank."""
+    APPROXIMATE = 2
+    """Only one of postcode and city agrees, or the city is misspelled or unfinished."""
+    DIFFERENT = 3
+
+
+class TypedLocality(NamedTuple):
+    postcode: str | None
+    city_tokens: list[Token]
+    """The words after the address that can name a city."""
+    phrases: frozenset[str]
+    """City keys for each run of words around the address."""
+    has_leading_city: bool = False
+    """True when the words before the address are a city in which records exist."""
+
+    @property
+    def postcode_key(self) -> str:
+        return normalize_postcode(self.postcode or "")
+
+
+EMPTY_LOCALITY = TypedLocality(None, [], frozenset())
+
+
+def find_postcode(text: str, tokens: list[Token]) -> re.Match[str] | None:
+    return _POSTCODE_PATTERN.search(text, tokens[0].start, tokens[-1].end) if tokens else None
+
+
+def _list_phrases(tokens: list[Token]) -> set[str]:
+    """Return the runs of words that start a segment: "York" is no phrase of "New York"."""
+    phrases = set()
+    for start, first in enumerate(tokens):
+        is_adjacent = start > 0 and "," not in first.separator
+        if is_adjacent and first.start - tokens[start - 1].end == len(first.separator):
+            continue
+        words: list[str] = []
+        for token in tokens[start : start + MAX_CITY_WORDS]:
+            if words and "," in token.separator:
+                break
+            words.append(token.word.canonical)
+            phrases.add(" ".join(words))
+    return phrases
+
+
+def _select_words(tokens: list[Token], postcode: re.Match[str] | None) -> list[Token]:
+    start, end = postcode.span() if postcode else (0, 0)
+    return [token for token in tokens if not token.is_number and not start <= token.start < end]
+
+
+def list_leading_phrases(parsed: ParsedAddress) -> set[str]:
+    """Return the phrases before the address, which only stored cities tell from a company."""
+    leading = parsed.readings[0].leading if parsed.readings else []
+    return _list_phrases(_select_words(leading, None))
+
+
+def read_locality(
+    parsed: ParsedAddress, reading: Reading, known_cities: frozenset[str] = frozenset()
+) -> TypedLocality:
+    if not reading.leading and not reading.trailing:
+        return EMPTY_LOCALITY
+    postcode = find_postcode(parsed.text, reading.trailing) or find_postcode(
+        parsed.text, reading.leading
+    )
+    trailing = _select_words(reading.trailing, postcode)
+    leading_phrases = _list_phrases(_select_words(reading.leading, postcode))
+    # A state or country code alone names no city.
+    has_city = any(
+        len(token.word.folded) > 2 and token.word.folded not in _COUNTRY_WORDS for token in trailing
+    )
+    return TypedLocality(
+        postcode=postcode[0] if postcode else None,
+        city_tokens=trailing if has_city else [],
+        # Next to a trailing city, leading words such as "Berlin Bakery" are a company.
+        phrases=frozenset(_list_phrases(trailing) | (set() if has_city else leading_phrases)),
+        has_leading_city=not has_city and not known_cities.isdisjoint(leading_phrases),
+    )
+
+
+def is_city_named(locality: TypedLocality, city_key: str) -> bool:
+    """Return whether a phrase is `city_key`, or a whole segment is a short form of it."""
+    compact_key = city_key.replace(" ", "")
+    return any(
+        phrase.replace(" ", "") == compact_key
+        or (
+            is_same_city(phrase, city_key)
+            and not any(other.startswith(f"{phrase} ") for other in locality.phrases)
+        )
+        for phrase in locality.phrases
+    )
+
+
+def _is_city_similar(locality: TypedLocality, city_key: str) -> bool:
+    typed_key = " ".join(token.word.canonical for token in locality.city_tokens)
+    return city_key.startswith(typed_key) or any(
+        len(phrase) >= MIN_TYPO_CITY_LENGTH and OSA.distance(phrase, city_key, score_cutoff=1) <= 1
+        for phrase in locality.phrases
+    )
+
+
+def compare_locality(locality: TypedLocality, postcode_key: str, city_key: str) -> LocalityFit:
+    fits = set()
+    if locality.postcode and postcode_key:
+        is_same = is_same_postcode(locality.postcode_key, postcode_key)
+        fits.add(LocalityFit.CONFIRMED if is_same else LocalityFit.DIFFERENT)
+    if city_key and is_city_named(locality, city_key):
+        fits.add(LocalityFit.CONFIRMED)
+    elif city_key and locality.city_tokens:
+        is_similar = _is_city_similar(locality, city_key)
+        fits.add(LocalityFit.APPROXIMATE if is_similar else LocalityFit.DIFFERENT)
+    elif city_key and locality.has_leading_city:
+        fits.add(LocalityFit.DIFFERENT)
+    if len(fits) > 1:
+        return LocalityFit.APPROXIMATE
+    return fits.pop() if fits else LocalityFit.COMPATIBLE

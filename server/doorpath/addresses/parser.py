@@ -1,0 +1,209 @@
+"""The address parser that search, stop lists, contributions and import share.
+
+Text such as "4 Avenue du 8 Mai Paris" has several possible divisions into street, house number
+and locality. The parser returns all of them, most plausible first, and the stored records
+decide between them.
+"""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+
+from doorpath.addresses.house_numbers import (
+    HouseNumber,
+    find_number_ends,
+    find_number_start,
+    is_attached,
+    list_house_numbers,
+)
+from doorpath.addresses.normalization import (
+    Token,
+    Word,
+    build_name_key,
+    clean_text,
+    split_compound,
+    tokenize_text,
+)
+from doorpath.addresses.units import extract_unit
+from doorpath.addresses.vocabulary import DIRECTIONS, NUMBER_MARKERS, UNABBREVIATED_ENDINGS
+
+MAX_TOKENS = 40
+MAX_STREET_TOKENS = 10
+MAX_LAYOUTS = 4
+
+ALPHANUMERIC_POSTCODE = r"[a-z]{1,2}\d[a-z\d]?[ ]?\d[a-z]{2}|[a-z]\d[a-z][ ]?\d[a-z]\d"
+_ALPHANUMERIC_POSTCODE_PATTERN = re.compile(rf"\b(?:{ALPHANUMERIC_POSTCODE})\b", re.IGNORECASE)
+
+
+@dataclass(slots=True)
+class Layout:
+    """A house number and the side of it on which the street is."""
+
+    numbers: list[HouseNumber]
+    number_range: range
+    street_range: range
+    """The tokens up to the next comma. The street may be only those nearest to the number."""
+    plausibility: float
+
+    @property
+    def is_street_first(self) -> bool:
+        return bool(self.numbers) and self.street_range.start < self.number_range.start
+
+
+@dataclass(slots=True, eq=False)
+class Reading:
+    """One division of the text into street, house number and surrounding tokens."""
+
+    layout: Layout
+    street: list[Token]
+    leading: list[Token]
+    """The tokens before the address: a company, a person or a locality."""
+    trailing: list[Token]
+    """The tokens after the address: the locality."""
+    has_adjacent_leading: bool
+    """True when no comma separates `leading` from the address."""
+    street_key: str = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.street_key = build_name_key(token.word for token in self.street)
+
+
+@dataclass(slots=True)
+class ParsedAddress:
+    text: str
+    """The cleaned text without its unit. Token offsets refer to it."""
+    tokens: list[Token]
+    unit: str | None
+    readings: list[Reading]
+
+
+def has_street_type(word: Word) -> bool:
+    """Return whether `word` is a street type or a compound that ends in one."""
+    return (
+        word.is_street_type
+        or word.folded.endswith(UNABBREVIATED_ENDINGS)
+        or bool(split_compound(word.folded)[1])
+    )
+
+
+def _starts_segment(tokens: list[Token], index: int) -> bool:
+    return index in (0, len(tokens)) or "," in tokens[index].separator
+
+
+def _find_segment_start(tokens: list[Token], end: int) -> int:
+    start = end - 1
+    while not _starts_segment(tokens, start) and end - start < MAX_STREET_TOKENS:
+        start -= 1
+    return start
+
+
+def _find_segment_end(tokens: list[Token], start: int) -> int:
+    end = start + 1
+    while not _starts_segment(tokens, end) and end - start < MAX_STREET_TOKENS:
+        end += 1
+    return end
+
+
+def _rate_layout(tokens: list[Token], number: range, street: range) -> float:
+    start, end = min(number.start, street.start), max(number.stop, street.stop)
+    digit_count = max(len(token.word.folded) for token in tokens[number.start : number.stop])
+    is_first_number = not any(token.is_number for token in tokens[: number.start])
+    is_street_first = street.start < number.start
+    is_postcode_like = digit_count >= (5 if is_first_number else 4) and number.start > 0
+    is_day_of_month = number.stop < len(tokens) and tokens[number.stop].separator == ". "
+    last = tokens[number.stop - 1]
+    takes_direction = last.separator == " " and last.word.canonical in DIRECTIONS
+    return (
+        1.5 * any(has_street_type(tokens[index].word) for index in street)
+        + 2.0 * (_starts_segment(tokens, start) and _starts_segment(tokens, end))
+        + 1.0 * (number.start == 0)
+        + 0.5 * is_street_first
+        - 4.0 * is_postcode_like
+        - 1.25 * (not is_first_number)
+        - 1.0 * (takes_direction and not is_street_first)
+        - 1.0 * all(tokens[index].word.is_generic for index in street)
+        - 1.0 * is_day_of_month
+        - 0.5 * _starts_segment(tokens, max(number.start, street.start))
+        - 1.0 * (is_street_first and tokens[street.stop - 1].is_number)
+        - 0.01 * number.start
+    )
+
+
+def _list_layouts(text: str, tokens: list[Token], country: str | None) -> Iterator[Layout]:
+    postcode = _ALPHANUMERIC_POSTCODE_PATTERN.search(text)
+    postcode_offsets = range(*postcode.span()) if postcode else range(0)
+    for index, token in enumerate(tokens):
+        start = find_number_start(tokens, index)
+        if start is None or token.start in postcode_offsets:
+            continue
+        ends = find_number_ends(text, tokens, index)
+        has_marker = start > 0 and tokens[start - 1].word.folded in NUMBER_MARKERS
+        outer_start = start - has_marker
+        divisions = []
+        if outer_start > 0:
+            street = range(_find_segment_start(tokens, outer_start), outer_start)
+            divisions.append((ends[-1], street))
+        # Longest number first: "34 b Rue Haute" is more often "34 b" than street "b Rue Haute".
+        for end in reversed(ends):
+            if end == len(tokens) or is_attached(tokens[end]):
+                continue
+            if _starts_segment(tokens, outer_start) or not _starts_segment(tokens, end):
+                divisions.append((end, range(end, _find_segment_end(tokens, end))))
+        for end, street in divisions:
+            if all(tokens[position].is_number for position in street):
+                continue
+            number = range(outer_start, end)
+            numbers = list_house_numbers(text, tokens[start:end], country)
+            yield Layout(numbers, number, street, _rate_layout(tokens, number, street))
+
+
+def _list_street_ranges(tokens: list[Token], layout: Layout) -> list[range]:
+    """Return the token ranges that can be the street, the whole `street_range` first."""
+    start, stop = layout.street_range.start, layout.street_range.stop
+    if layout.is_street_first:
+        ranges = [range(index, stop) for index in range(start, stop)]
+        if start > 0:  # A stored street name can contain a comma.
+            ranges.append(range(_find_segment_start(tokens, start), stop))
+    else:
+        ranges = [range(start, index) for index in range(stop, start, -1)]
+        if stop < len(tokens):
+            ranges.append(range(start, _find_segment_end(tokens, stop)))
+    return ranges
+
+
+def _list_readings(tokens: list[Token], layout: Layout) -> Iterator[Reading]:
+    for street in _list_street_ranges(tokens, layout):
+        start = min(street.start, layout.number_range.start)
+        reading = Reading(
+            layout=layout,
+            street=tokens[street.start : street.stop],
+            leading=tokens[:start],
+            trailing=tokens[max(street.stop, layout.number_range.stop) :],
+            has_adjacent_leading=not _starts_segment(tokens, start),
+        )
+        if reading.street_key:
+            yield reading
+
+
+def _list_numberless_layouts(tokens: list[Token]) -> Iterator[Layout]:
+    """Yield the first two segments as streets without a house number."""
+    start = 0
+    for plausibility in (0.0, -1.0):
+        if start < len(tokens):
+            end = _find_segment_end(tokens, start)
+            yield Layout([], range(start, start), range(start, end), plausibility)
+            start = end
+
+
+def parse_address(text: str, country: str | None = None) -> ParsedAddress:
+    """Parse one address. `country` only decides how a house number such as "12/3" is read."""
+    address_text, unit = extract_unit(clean_text(text))
+    tokens = tokenize_text(address_text)[:MAX_TOKENS]
+    layouts = list(_list_layouts(address_text, tokens, country))
+    if not any(layout.plausibility > 0 for layout in layouts):
+        layouts += _list_numberless_layouts(tokens)
+    layouts.sort(key=lambda layout: -layout.plausibility)
+    readings = [
+        reading for layout in layouts[:MAX_LAYOUTS] for reading in _list_readings(tokens, layout)
+    ]
+    return ParsedAddress(address_text, tokens, unit, readings)

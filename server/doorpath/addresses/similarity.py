@@ -1,0 +1,149 @@
+"""The cost of reading typed words as a stored street name. One typo costs 1."""
+
+from collections.abc import Sequence
+from functools import lru_cache
+
+from rapidfuzz.distance import OSA
+
+from doorpath.addresses.normalization import (
+    CACHE_SIZE,
+    SPELLINGS,
+    Word,
+    build_name_key,
+    split_compound,
+)
+from doorpath.addresses.parser import has_street_type
+from doorpath.addresses.terms import MIN_TYPO_LENGTH
+from doorpath.addresses.vocabulary import COMPOUND_ENDINGS, DIRECTIONS
+
+TYPO_COST = 1.0
+UNFINISHED_WORD_COST = 0.45
+SHORTENED_WORD_COST = 0.7
+MISSING_LETTER_COST = 0.005
+RESPACING_COST = 0.05
+REORDERING_COST = 0.1
+PARTICLE_COST = 0.1
+OMITTED_STREET_TYPE_COST = 0.25
+OMITTED_WORD_COST = 0.6
+UNTYPED_ENDING_COST = 0.3
+OTHER_STREET_TYPE_COST = 1.7
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def _list_spellings(word: Word) -> tuple[str, ...]:
+    """Return `word` with its abbreviated and unabbreviated forms."""
+    stem, street_type = split_compound(word.folded)
+    compounds = (stem + ending for ending in COMPOUND_ENDINGS.get(street_type, ()))
+    return (word.folded, *SPELLINGS.get(word.canonical, ()), *compounds)
+
+
+def _differs_by_typo(typed: str, stored: str) -> bool:
+    is_long_enough = max(len(typed), len(stored)) >= MIN_TYPO_LENGTH
+    return is_long_enough and OSA.distance(typed, stored, score_cutoff=1) <= 1
+
+
+def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
+    """Compare words whose canonical forms differ. Numbers have no typos: 12th is not 13th."""
+    if typed.folded[0].isdigit():
+        return None
+    spellings = _list_spellings(stored)
+    is_prefix = any(spelling.startswith(typed.folded) for spelling in spellings) or (
+        typed.canonical not in SPELLINGS and stored.canonical.startswith(typed.canonical)
+    )
+    if is_prefix:
+        missing_count = max(len(stored.folded) - len(typed.folded), 0)
+        cost = UNFINISHED_WORD_COST if is_last else SHORTENED_WORD_COST
+        return cost + MISSING_LETTER_COST * missing_count
+    if any(_differs_by_typo(typed.folded, spelling) for spelling in spellings):
+        return TYPO_COST
+    return TYPO_COST if _differs_by_typo(typed.canonical, stored.canonical) else None
+
+
+def _pair_words(typed: Sequence[Word], stored: Sequence[Word]) -> dict[int, tuple[int, float]]:
+    """Map indexes of `typed` to (index in `stored`, cost). Equal words pair first."""
+    pairs = {}
+    unpaired = dict(enumerate(stored))
+    for typed_index, word in enumerate(typed):
+        for index, other in unpaired.items():
+            if word.canonical == other.canonical:
+                pairs[typed_index] = (index, 0.0)
+                del unpaired[index]
+                break
+    for typed_index, word in enumerate(typed):
+        if typed_index in pairs:
+            continue
+        is_last = typed_index == len(typed) - 1
+        costs = [
+            (cost, index)
+            for index, other in unpaired.items()
+            if (cost := _compare_words(word, other, is_last)) is not None
+        ]
+        if costs:
+            cost, index = min(costs)
+            pairs[typed_index] = (index, cost)
+            del unpaired[index]
+    return pairs
+
+
+def _rate_omitted_word(word: Word) -> float:
+    if word.is_street_type:
+        return OMITTED_STREET_TYPE_COST
+    return PARTICLE_COST if word.is_generic else OMITTED_WORD_COST
+
+
+def _rate_extra_word(word: Word, stored: Sequence[Word]) -> float:
+    if not word.is_street_type:
+        return PARTICLE_COST
+    has_other_type = any(map(has_street_type, stored))
+    return OTHER_STREET_TYPE_COST if has_other_type else OMITTED_STREET_TYPE_COST
+
+
+def _compare_by_word(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
+    pairs = _pair_words(typed, stored)
+    extra_words = [word for index, word in enumerate(typed) if index not in pairs]
+    if not all(word.is_generic for word in extra_words):
+        return None
+    indexes = [pairs[typed_index][0] for typed_index in sorted(pairs)]
+    starts_name = indexes == list(range(len(typed)))
+    if not starts_name and all(stored[index].is_generic for index in indexes):
+        return None
+    omitted_cost = sum(
+        _rate_omitted_word(word) for index, word in enumerate(stored) if index not in indexes
+    )
+    if starts_name and omitted_cost > UNTYPED_ENDING_COST:
+        omitted_cost = UNTYPED_ENDING_COST + omitted_cost / 10
+    return (
+        sum(cost for _, cost in pairs.values())
+        + sum(_rate_extra_word(word, stored) for word in extra_words)
+        + omitted_cost
+        + REORDERING_COST * (indexes != sorted(indexes))
+    )
+
+
+def _list_exact_words(words: Sequence[Word]) -> list[str]:
+    """Return the words in which one edit makes another street: numbers and directions."""
+    canonical_words = (word.canonical for word in words)
+    return [word for word in canonical_words if word.isdigit() or word in DIRECTIONS]
+
+
+def _compare_joined(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
+    """Compare without spaces, for names that are joined or split differently."""
+    texts = [
+        ("".join(word.folded for word in typed), "".join(word.folded for word in stored)),
+        (build_name_key(typed), build_name_key(stored)),
+    ]
+    if any(typed_text == stored_text for typed_text, stored_text in texts):
+        return RESPACING_COST
+    if _list_exact_words(typed) != _list_exact_words(stored):
+        return None
+    if texts[0][1].startswith(texts[0][0]):
+        return RESPACING_COST + UNFINISHED_WORD_COST + UNTYPED_ENDING_COST
+    if len(typed) != len(stored) and any(_differs_by_typo(*pair) for pair in texts):
+        return RESPACING_COST + TYPO_COST
+    return None
+
+
+def compare_street_names(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
+    """Return the cost of reading `typed` as `stored`, or None when it is another name."""
+    costs = (_compare_by_word(typed, stored), _compare_joined(typed, stored))
+    return min((cost for cost in costs if cost is not None), default=None)

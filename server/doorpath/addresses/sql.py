@@ -1,0 +1,62 @@
+"""SQL building blocks that the address queries share."""
+
+import math
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    SQLColumnExpression,
+    TableValuedAlias,
+    bindparam,
+    column,
+    func,
+    literal_column,
+)
+from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy.types import TypeEngine
+
+from doorpath.addresses.address import METERS_PER_DEGREE
+from doorpath.database import Base, db
+
+# Sorts after every other character in the "C" collation.
+MAX_CHARACTER = "\U0010ffff"
+
+
+def inline_number(value: float) -> ColumnElement[Any]:
+    """Write a constant into the SQL, so that PostgreSQL can reuse one plan for the statement."""
+    return literal_column(repr(value))
+
+
+def build_record_set(name: str, **column_types: type[TypeEngine[Any]]) -> TableValuedAlias:
+    """Return a table whose rows are the dictionaries in the bind parameter `name`.
+
+    PostgreSQL estimates the length of an array parameter and then plans each execution anew.
+    It does not for JSON.
+    """
+    columns = (column(key, column_type) for key, column_type in column_types.items())
+    function = func.json_to_recordset(bindparam(name, type_=JSON))
+    return function.table_valued(*columns).render_derived(name=name, with_types=True)
+
+
+def build_distance(
+    lat: SQLColumnExpression[Any],
+    lng: SQLColumnExpression[Any],
+    origin_lat: SQLColumnExpression[Any],
+    origin_lng: SQLColumnExpression[Any],
+) -> ColumnElement[float]:
+    """Return the equirectangular distance in meters, which is exact enough at short range."""
+    north = lat - origin_lat
+    east = (lng - origin_lng) * func.cos(origin_lat * inline_number(math.pi / 180))
+    return func.sqrt(north * north + east * east, type_=Float) * inline_number(METERS_PER_DEGREE)
+
+
+def copy_rows(model: type[Base], columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
+    """Insert `rows` in the session's transaction with COPY, which SQLAlchemy does not offer."""
+    with (
+        db.session.connection().connection.cursor() as cursor,
+        cursor.copy(f"COPY {model.__tablename__} ({', '.join(columns)}) FROM STDIN") as copy,
+    ):
+        for row in rows:
+            copy.write_row(row)

@@ -1,0 +1,92 @@
+"""Keeps street sections and search terms in step with the buildings."""
+
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Text, any_, insert, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from doorpath.addresses.address import Address
+from doorpath.addresses.models import StreetSection, StreetTerm
+from doorpath.addresses.normalization import normalize_city, normalize_postcode, split_words
+from doorpath.addresses.sql import copy_rows
+from doorpath.addresses.terms import (
+    build_cell_terms,
+    build_prefix_terms,
+    build_typo_terms,
+    get_cell,
+)
+from doorpath.database import db
+
+
+class SectionKey(NamedTuple):
+    street_key: str
+    cell: str
+    postcode_key: str
+    city_key: str
+
+
+_KEY_COLUMNS = [getattr(StreetSection, name) for name in SectionKey._fields]
+
+
+def _build_section_key(address: Address) -> SectionKey:
+    return SectionKey(
+        address.street_key,
+        get_cell(address.position),
+        normalize_postcode(address.postcode),
+        normalize_city(address.city),
+    )
+
+
+def _load_section_ids(organization_id: UUID, street_keys: set[str]) -> dict[SectionKey, int]:
+    query = select(StreetSection.id, *_KEY_COLUMNS).where(
+        StreetSection.organization_id == organization_id,
+        StreetSection.street_key == any_(literal(list(street_keys), ARRAY(Text))),
+    )
+    return {SectionKey(*key): section_id for section_id, *key in db.session.execute(query)}
+
+
+def _list_new_terms(
+    stored_keys: list[SectionKey], new_sections: dict[SectionKey, Address]
+) -> Iterator[tuple[str, str]]:
+    """Yield (term, street) for each street name and cell that has no section yet."""
+    indexed_streets = {key.street_key for key in stored_keys}
+    indexed_cells = {(key.street_key, key.cell) for key in stored_keys}
+    for key, address in new_sections.items():
+        if (key.street_key, key.cell) in indexed_cells:
+            continue
+        words = split_words(address.street)
+        prefix_terms = build_prefix_terms(words)
+        terms = build_cell_terms(key.cell, prefix_terms) if key.cell else set()
+        if key.street_key not in indexed_streets:
+            terms |= prefix_terms | build_typo_terms(words)
+        indexed_streets.add(key.street_key)
+        indexed_cells.add((key.street_key, key.cell))
+        yield from ((term, address.street) for term in terms)
+
+
+def index_streets(organization_id: UUID, addresses: Sequence[Address]) -> list[int]:
+    """Return the section id of each address, after adding the missing sections and terms.
+
+    The caller must hold `identity.lock_addresses`.
+    """
+    keys = [_build_section_key(address) for address in addresses]
+    section_ids = _load_section_ids(organization_id, {key.street_key for key in keys})
+    new_sections: dict[SectionKey, Address] = {}
+    for key, address in zip(keys, addresses, strict=True):
+        if key not in section_ids:
+            new_sections.setdefault(key, address)
+    if new_sections:
+        owner = str(organization_id)
+        terms = _list_new_terms(list(section_ids), new_sections)
+        copy_rows(StreetTerm, ("organization_id", "term", "street"), ((owner, *t) for t in terms))
+        rows = [
+            {"organization_id": organization_id, "lat": address.lat, "lng": address.lng}
+            | key._asdict()
+            for key, address in new_sections.items()
+        ]
+        statement = insert(StreetSection).returning(StreetSection.id, *_KEY_COLUMNS)
+        for section_id, *key_values in db.session.connection().execute(statement, rows):
+            section_ids[SectionKey(*key_values)] = section_id
+    return [section_ids[key] for key in keys]

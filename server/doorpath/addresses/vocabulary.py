@@ -1,0 +1,127 @@
+"""Word lists for address parsing. Entries are lower case.
+
+Street keys and search terms are derived from these lists and stored, so a change to
+`STREET_TYPES`, `ABBREVIATIONS`, `COMPOUND_ENDINGS` or `PARTICLES` needs a data migration.
+"""
+
+
+def _parse_groups(text: str) -> dict[str, tuple[str, ...]]:
+    """Map the first word of each `|`-separated group to all words of that group."""
+    groups = (tuple(group.split()) for group in text.split("|"))
+    return {group[0]: group for group in groups}
+
+
+def _parse_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())
+
+
+# Each group lists equivalent spellings, canonical spelling first. An abbreviation with
+# several meanings ("st", "dr") joins them in one group.
+STREET_TYPES = _parse_groups(
+    """
+    st street saint sankt sint | str straße strasse straat strada stræde
+    | av avenue ave avenida avda avinguda avn | rd road | dr drive doctor doktor docteur dokter
+    | bd boulevard blvd bld bvd boul bulevar bulwar | ln lane laan | ct court crt | cir circle
+    | pl place platz plac plein plads plass | plz plaza pza | sq square | ter terrace terr tce
+    | hwy highway | pkwy parkway pky | expy expressway | fwy freeway | tpke turnpike | trl trail
+    | cres crescent | cl close calle | gdns gardens | grv grove | aly alley | pde parade
+    | xing crossing | cv cove | way wy | loop | row | mews | walk | hts heights
+    | rue | rte route | ch chemin chem | imp impasse | al allee aleja aleje alameda | quai
+    | crs cours | psge passage | fbg faubourg | weg | gasse | ring | damm | ufer | kade | gracht
+    | dreef | via | vle viale | pzza piazza | cso corso | rua | tv travessa trav | praca | carrer
+    | ctra carretera | pso paseo | katu | tie | kuja | gatan | vagen | gata | gate gt | veien
+    | vej | gade | utca | iela | os osiedle | ul ulica ulitsa улица ул вулиця вул
+    | prosp prospekt проспект просп пр | per pereulok переулок пер | bul bulvar бульвар бул
+    | nab naberezhnaya набережная наб | sh shosse шоссе ш | proezd проезд | ploshchad площадь пл
+    | odos οδος
+    """
+)
+
+DIRECTIONS = _parse_groups(
+    """
+    n north | s south | e east | w west | ne northeast | nw northwest | se southeast
+    | sw southwest
+    """
+)
+
+ABBREVIATIONS = DIRECTIONS | _parse_groups(
+    """
+    ste sainte | mt mount | ft fort | prof professor professeur profesor | gen general generaal gal
+    | burg burgemeester | pres president | mal marechal | jr junior | sw southwest swietego
+    | ak akademika академика ак | 1 first premier | 2 second | 3 third | 4 fourth | 5 fifth
+    | 6 sixth | 7 seventh | 8 eighth | 9 ninth | 10 tenth | 11 eleventh | 12 twelfth
+    """
+)
+
+# Canonical street types that are also written as the end of a compound word.
+COMPOUND_ENDINGS = {
+    "str": ("straße", "strasse", "straat", "str"),
+    "pl": ("platz", "plein", "plads", "plass", "pl"),
+    "ln": ("laan", "ln"),
+    "al": ("allee",),
+}
+
+# Compound endings without an abbreviation. They only help to tell a street from other text.
+UNABBREVIATED_ENDINGS = tuple(
+    _parse_words(
+        "weg gasse ring damm ufer kade gracht dreef katu tie kuja gatan vagen veien vej gade"
+    )
+)
+
+# Canonical street types that mean plain "street" and are left out as often as written.
+OPTIONAL_STREET_TYPES = _parse_words("ul odos")
+
+PARTICLES = _parse_words(
+    "the of de du des la le les l d del della dei di da do dos das el los las "
+    "van von der den het am an im in auf zum zur"
+)
+
+LEGAL_FORMS = _parse_words(
+    "gmbh ag kg ug ltd limited llc llp inc corp plc bv nv oy oyj ab aps sa sarl sas srl spa ooo"
+)
+
+# Words that introduce a house number and are not part of it.
+NUMBER_MARKERS = _parse_words("no nr nro num д дом буд")
+
+# Words that follow a house number and are not part of it.
+NUMBER_CLASSIFIERS = _parse_words("号 號 번지")
+
+# Words that continue a house number, besides single letters.
+NUMBER_SUFFIXES = _parse_groups(
+    """
+    bis | ter | quater | rear | front | hs huis | bs | bg | k к корп корпус
+    | s с стр строение | lit лит литера
+    """
+)
+
+# Suffixes that a comma may separate from the house number, as in "д. 1, к. 2".
+BLOCK_SUFFIXES = _parse_words("к корп корпус стр строение лит литера")
+
+# Unit keywords that no street name contains, so they may also precede the address.
+UNIT_KEYWORDS = _parse_words(
+    "apt apartment appt appartement apto apartamento unit flat suite wohnung whg кв квартира"
+)
+
+# Unit keywords that are also ordinary words, so they count only after a number.
+TRAILING_UNIT_KEYWORDS = _parse_words(
+    "ste app ap top tür tuer stiege as asunto m lok mieszkanie bte bus boîte boite lgh int "
+    "interno room rm door porte puerta entrance eingang aufgang rappu porras esc escalier "
+    "bldg building bât bat bâtiment batiment оф офис подъезд"
+)
+
+FLOOR_KEYWORDS = _parse_words(
+    "floor floors fl level og stock etage étage krs kerros piso piano piętro verdieping этаж эт"
+)
+
+# Countries that write the house number before the street.
+NUMBER_FIRST_COUNTRIES = _parse_words(
+    "AE AU BD BS BW BZ CA DZ FJ FR GB GF GG GH GP GY HK IE IL IM IN JE JM KE KH LK LU MA MC MQ "
+    "MT MU MY NC NG NZ PF PH PK PR QA RE SA SG SN TH TN TT TZ UG US VN ZA ZM ZW"
+)
+
+# Countries that write the postcode after the city.
+CITY_FIRST_COUNTRIES = _parse_words("AU CA GB GG IE IM IN JE MT NZ PR SG US ZA")
+
+# Countries where "12/3" is unit 3 of house 12, and where it is unit 12 of house 3.
+UNIT_AFTER_SLASH_COUNTRIES = _parse_words("AT PL")
+UNIT_BEFORE_SLASH_COUNTRIES = _parse_words("AU NZ")
