@@ -16,9 +16,7 @@ from doorpath.organizations import tasks as organization_tasks
 from doorpath.photos import models as photo_models  # noqa: F401
 from doorpath.photos import routes as photo_routes
 from doorpath.photos import tasks as photo_tasks
-from doorpath.stop_lists import models as stop_list_models  # noqa: F401
 from doorpath.stop_lists import routes as stop_list_routes
-from doorpath.stop_lists import tasks as stop_list_tasks
 
 API_BLUEPRINTS = [
     health_routes.blueprint,
@@ -36,7 +34,6 @@ COMMAND_BLUEPRINTS = [organization_commands.blueprint, address_commands.blueprin
 BEAT_SCHEDULE = {
     **auth_tasks.BEAT_SCHEDULE,
     **organization_tasks.BEAT_SCHEDULE,
-    **stop_list_tasks.BEAT_SCHEDULE,
     **contribution_tasks.BEAT_SCHEDULE,
     **photo_tasks.BEAT_SCHEDULE,
 }

@@ -1,5 +1,3 @@
-"""The app mirrors these in src/entities/stop-list/model/limits.ts."""
-
 MAX_STOP_COUNT = 200
 MAX_LIST_COUNT = 1000
 MAX_NAME_LENGTH = 60
