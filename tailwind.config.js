@@ -5,6 +5,7 @@ const colorNames = [
   ...Object.keys(palettes.light),
   'brand',
   'on-brand',
+  'brand-border',
   'brand-text',
   'brand-soft',
   'header',

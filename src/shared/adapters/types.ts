@@ -115,6 +115,11 @@ export interface AppState {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface BackButton {
+  /** Gives Android's back button to the latest `listener`, until unsubscribed. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface LocalImage {
   uri: string;
   mimeType: string;
@@ -184,6 +189,7 @@ export interface Adapters {
   location: Location;
   connectivity: Connectivity;
   appState: AppState;
+  backButton: BackButton;
   images: Images;
   textRecognition: TextRecognition;
   shareReceiver: ShareReceiver;

@@ -2,3 +2,31 @@ export interface Coordinates {
   lat: number;
   lng: number;
 }
+
+const METERS_PER_DEGREE = 111_195;
+
+/** Returns null for a record that has no coordinates. */
+export function getCoordinates(record: {
+  lat?: number | null;
+  lng?: number | null;
+}): Coordinates | null {
+  const {lat, lng} = record;
+  return typeof lat === 'number' && typeof lng === 'number' ? {lat, lng} : null;
+}
+
+/** Offset of `to` from `from` on a flat projection, accurate at city scale. */
+export function getOffsetMeters(
+  from: Coordinates,
+  to: Coordinates,
+): {east: number; north: number} {
+  const meanLatRadians = ((from.lat + to.lat) / 2) * (Math.PI / 180);
+  return {
+    east: (to.lng - from.lng) * METERS_PER_DEGREE * Math.cos(meanLatRadians),
+    north: (to.lat - from.lat) * METERS_PER_DEGREE,
+  };
+}
+
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const {east, north} = getOffsetMeters(from, to);
+  return Math.hypot(east, north);
+}

@@ -1,0 +1,99 @@
+import {colord, extend} from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
+
+import palettes from './palettes.json';
+
+extend([a11yPlugin, mixPlugin]);
+
+export const DOORPATH_COLOR = '#0B6E6E';
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+const TEXT_CONTRAST = 4.5;
+const BORDER_CONTRAST = 1.5;
+const MIX_STEP = 0.02;
+
+export type ColorScheme = keyof typeof palettes;
+
+export type ColorName =
+  | keyof typeof palettes.light
+  | 'white'
+  | 'brand'
+  | 'on-brand'
+  | 'brand-border'
+  | 'brand-text'
+  | 'brand-soft'
+  | 'header'
+  | 'on-header';
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: Record<ColorName, string>;
+  /** Values for the `boxShadow` style. */
+  shadows: {card: string; floating: string};
+  /** Colour of the status bar's content over the header. */
+  headerBarStyle: 'light' | 'dark';
+}
+
+function mixColors(base: string, addition: string, ratio: number): string {
+  return colord(base).mix(addition, ratio).toHex();
+}
+
+/** White or black: one of the two reaches 4.5:1 on every colour. */
+export function getTextColor(fill: string): string {
+  return colord(WHITE).contrast(fill) >= TEXT_CONTRAST ? WHITE : BLACK;
+}
+
+/** Mixes the least `target` into `color` that reaches `contrast` on all `surfaces`. */
+function raiseContrast(
+  color: string,
+  target: string,
+  surfaces: string[],
+  contrast: number,
+): string {
+  for (let ratio = 0; ratio < 1; ratio += MIX_STEP) {
+    const candidate = mixColors(color, target, ratio);
+    if (
+      surfaces.every(surface => colord(candidate).contrast(surface) >= contrast)
+    ) {
+      return candidate;
+    }
+  }
+  return target;
+}
+
+export function createTheme(scheme: ColorScheme, brand: string): Theme {
+  const palette = palettes[scheme];
+  const isDark = scheme === 'dark';
+  const foreground = isDark ? WHITE : BLACK;
+  const brandSoft = mixColors(palette.card, brand, isDark ? 0.12 : 0.09);
+  const surfaces = [palette.background, palette.inset, palette.card, brandSoft];
+  const header = isDark ? mixColors(brand, BLACK, 0.2) : brand;
+  const onHeader = getTextColor(header);
+
+  return {
+    scheme,
+    headerBarStyle: onHeader === WHITE ? 'light' : 'dark',
+    colors: {
+      ...palette,
+      white: WHITE,
+      brand,
+      header,
+      'on-brand': getTextColor(brand),
+      'on-header': onHeader,
+      'brand-soft': brandSoft,
+      'brand-text': raiseContrast(brand, foreground, surfaces, TEXT_CONTRAST),
+      'brand-border': raiseContrast(
+        brand,
+        foreground,
+        [palette.card],
+        BORDER_CONTRAST,
+      ),
+    },
+    shadows: {
+      card: `0 2px 8px rgba(17, 27, 36, ${isDark ? 0.3 : 0.06})`,
+      floating: `0 3px 14px rgba(8, 12, 16, ${isDark ? 0.55 : 0.22})`,
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+
+import {TextField, type TextFieldProps} from '@/components/ui/TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` bound to a string field of react-hook-form. */
+export function FormTextField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {createRequiredContext} from '../lib/createRequiredContext';
+
+/** Counts a sheet as open until the returned function is called. */
+type RegisterOpenSheet = () => () => void;
+
+const [SheetHostContext, useRegisterOpenSheet] =
+  createRequiredContext<RegisterOpenSheet>('SheetHostContext');
+
+export {useRegisterOpenSheet};
+
+/** Draws sheets above `children`, which screen readers skip while one is open. */
+export function SheetHost({children}: {children: ReactNode}): ReactElement {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const registerOpenSheet = useCallback(() => {
+    setOpenSheetCount(count => count + 1);
+    return () => setOpenSheetCount(count => count - 1);
+  }, []);
+  const isCovered = openSheetCount > 0;
+
+  return (
+    <SheetHostContext value={registerOpenSheet}>
+      <BottomSheetModalProvider>
+        <View
+          className="flex-1"
+          collapsable={false}
+          accessibilityElementsHidden={isCovered}
+          importantForAccessibility={
+            isCovered ? 'no-hide-descendants' : 'auto'
+          }>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SheetHostContext>
+  );
+}
