@@ -1,0 +1,81 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+
+import {hasErrorCode} from '@/shared/api/ApiError';
+import {useApi} from '@/shared/api/client';
+import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
+import {useLastPositionGetter} from '@/shared/lib/useDevicePosition';
+import {useIsOnline} from '@/shared/lib/useIsOnline';
+
+import {useBuildingCache} from '../model/buildingCache';
+import {
+  createTypedResult,
+  searchCachedBuildings,
+} from '../model/searchCachedBuildings';
+import type {SearchResult} from '../model/types';
+import {buildingKeys} from './buildingKeys';
+
+export const MIN_QUERY_LENGTH = 3;
+export const MAX_QUERY_LENGTH = 200;
+
+const DEBOUNCE_MS = 300;
+const TIMEOUT_MS = 4000;
+const NO_RESULTS: SearchResult[] = [];
+
+export interface AddressSearch {
+  /** `idle` below the minimum length. Earlier results stay while newer ones load. */
+  status: 'idle' | 'loading' | 'error' | 'success';
+  results: SearchResult[];
+  /** True when only the buildings on the phone were searched. */
+  isOffline: boolean;
+  error: unknown;
+  /** Stable between renders while the status stays idle or not idle. */
+  refetch: () => void;
+}
+
+export function useAddressSearch(text: string): AddressSearch {
+  const api = useApi();
+  const cache = useBuildingCache();
+  const getPosition = useLastPositionGetter();
+  const isOnline = useIsOnline();
+  const queryText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const isSearchable = queryText.length >= MIN_QUERY_LENGTH;
+
+  const query = useQuery({
+    queryKey: buildingKeys.search(queryText),
+    queryFn: async ({signal}) => {
+      const {results} = await api.get('/buildings/search', {
+        query: {q: queryText, ...getPosition()},
+        timeout: TIMEOUT_MS,
+        signal,
+      });
+      return results;
+    },
+    enabled: isSearchable && isOnline,
+    placeholderData: isSearchable ? keepPreviousData : undefined,
+  });
+
+  const isOffline = !isOnline || hasErrorCode(query.error, 'unreachable');
+  const cachedResults = useMemo(() => {
+    if (!isOffline || !isSearchable) {
+      return undefined;
+    }
+    const entries = Object.values(cache.entries.getState()).filter(
+      cache.isReadable,
+    );
+    const matches = searchCachedBuildings(entries, queryText, getPosition());
+    return matches.length > 0 ? matches : [createTypedResult(queryText)];
+  }, [isOffline, isSearchable, cache, queryText, getPosition]);
+
+  const results = cachedResults ?? query.data;
+  const isIdle = text.trim().length < MIN_QUERY_LENGTH;
+  const pendingStatus = query.isError ? 'error' : 'loading';
+
+  return {
+    status: isIdle ? 'idle' : results ? 'success' : pendingStatus,
+    results: (!isIdle && results) || NO_RESULTS,
+    isOffline,
+    error: query.error,
+    refetch: () => isSearchable && query.refetch(),
+  };
+}

@@ -1,0 +1,8 @@
+/** Splits "12 Mill Lane, 4100 Town" into a title and a second line. */
+export function splitAddress(formattedAddress: string): {
+  title: string;
+  locality: string;
+} {
+  const [title = '', ...localityParts] = formattedAddress.split(',');
+  return {title: title.trim(), locality: localityParts.join(',').trim()};
+}

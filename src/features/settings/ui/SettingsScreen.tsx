@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from '@/shared/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  return <Screen title="SettingsScreen">{null}</Screen>;
+}
