@@ -1,6 +1,7 @@
 import type {Adapters} from '@/shared/adapters/types';
 
 import {appState} from './appState';
+import {backButton} from './backButton';
 import {CameraView} from './CameraView';
 import {createConnectivity} from './connectivity';
 import {externalLinks} from './externalLinks';
@@ -37,6 +38,7 @@ export function createAdapters(settings: AdapterSettings): Adapters {
     location: createLocation(permissions),
     connectivity: createConnectivity(),
     appState,
+    backButton,
     images,
     textRecognition,
     shareReceiver,
