@@ -20,7 +20,7 @@ START_TIMEOUT_SECONDS = 30
 
 class MailMessage(ResponseModel):
     id: UUID
-    to: list[str]
+    to: str
     subject: str
     text: str
     received_at: datetime
@@ -41,7 +41,7 @@ class Inbox:
         return [
             message
             for message in self._messages.copy()
-            if recipient is None or recipient.lower() in message.to
+            if recipient is None or message.to == recipient.lower()
         ]
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
@@ -51,7 +51,7 @@ class Inbox:
         self._messages.appendleft(
             MailMessage(
                 id=uuid4(),
-                to=[address.lower() for address in envelope.rcpt_tos],
+                to=", ".join(envelope.rcpt_tos).lower(),
                 subject=str(message["Subject"]),
                 text=body.get_content() if body else "",
                 received_at=get_current_time(),

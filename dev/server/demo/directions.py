@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from doorpath.buildings.models import MarkerType, StepKind
 
-from ..district.geometry import Coordinates, project_point
+from ..district.geometry import Point
 from ..district.houses import House
 from ..pictures.parts import Picture
 
@@ -27,9 +27,9 @@ class DemoMarker:
     access_code: str | None = None
     access_hours: str | None = None
 
-    def get_position(self, house: House) -> Coordinates:
+    def get_grid_point(self, house: House) -> Point:
         inward = self.inward + (house.depth if self.is_behind_house else 0)
-        return project_point(house.locate(self.along, inward))
+        return house.locate(self.along, inward)
 
 
 @dataclass(frozen=True)

@@ -18,17 +18,18 @@ CONTRIBUTOR = Person("contributor@example.com", "Jonas Berg", Role.CONTRIBUTOR)
 ADMIN = Person("admin@example.com", "Amira Haddad", Role.ADMIN)
 
 SECOND_COURIER = Person("red-courier@example.com", "Luca Moretti")
+SECOND_CONTRIBUTOR = Person("red-contributor@example.com", "Yusuf Demir", Role.CONTRIBUTOR)
 SECOND_ADMIN = Person("red-admin@example.com", "Ingrid Olsen", Role.ADMIN)
 
 MEMBER_OF_BOTH = Person("both@example.com", "Sam Rivera")
 NON_MEMBER = Person("nobody@example.com", "Noor Visser")
 
 COLLEAGUES = [
-    Person("elena.petrova@example.com", "Elena Petrova", Role.CONTRIBUTOR),
-    Person("daniel.osei@example.com", "Daniel Osei"),
-    Person("hana.novak@example.com", "Hana Novak"),
-    Person("tomas.silva@example.com", "Tomás Silva"),
-    Person("kai.jansen@example.com", "kai.jansen", status=MembershipStatus.INVITED),
+    Person("daniel@example.com", "Daniel Osei"),
+    Person("hana@example.com", "Hana Novak"),
+    Person("tomas@example.com", "Tomás Silva"),
+    Person("elena@example.com", "Elena Petrova", Role.CONTRIBUTOR),
+    Person("kai@example.com", "kai", status=MembershipStatus.INVITED),
 ]
 
 # With the description that the preview and the terminal show.

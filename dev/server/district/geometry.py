@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from itertools import pairwise
 from typing import Literal, NamedTuple
 
 Point = tuple[float, float]
@@ -36,7 +37,7 @@ def project_point(point: Point) -> Coordinates:
 def subdivide_line(points: list[Point], max_length: float = 30) -> list[Point]:
     """Add vertices, so that long segments follow the curve of the projection."""
     vertices = [points[0]]
-    for start, end in zip(points, points[1:], strict=False):
+    for start, end in pairwise(points):
         segment_count = max(1, math.ceil(math.dist(start, end) / max_length))
         vertices += [
             (

@@ -1,5 +1,6 @@
 """Logos of the demo organizations, on a transparent background."""
 
+from dataclasses import dataclass
 from typing import Literal
 
 from PIL import Image, ImageDraw
@@ -10,12 +11,19 @@ LOGO_SIZE = 256
 SUPERSAMPLING = 4
 
 
-def draw_logo(shape: LogoShape, color: str) -> Image.Image:
+@dataclass(frozen=True)
+class Logo:
+    shape: LogoShape
+    color: str
+
+
+def draw_logo(logo: Logo) -> Image.Image:
+    color = logo.color
     size = LOGO_SIZE * SUPERSAMPLING
     image = Image.new("RGBA", (size, size), "#ffffff00")
     draw = ImageDraw.Draw(image)
     draw.ellipse((0, 0, size - 1, size - 1), fill="#ffffff")
-    if shape == "parcel":
+    if logo.shape == "parcel":
         outline = [(600, 230), (850, 370), (850, 655), (600, 795), (350, 655), (350, 370)]
         draw.polygon(outline, fill=color)
         draw.line([(340, 365), (600, 510), (860, 365)], "#ffffff", 30, joint="curve")

@@ -15,10 +15,26 @@ from .parts import (
 )
 
 BRASS_GRADIENT = ["#b48c3f", "#e6c784", "#cda75a", "#ecd49b", "#b8914a"]
-NEIGHBOR_NAMES = (
-    "Albers Bianchi Costa Demir Engel Fischer Haddad Ito Jansen Kowalski "
-    "Moreau Nguyen Olsen Petrov Rossi Santos Vogel Weber"
-).split()
+NEIGHBOR_NAMES = [
+    "Albers",
+    "Bianchi",
+    "Costa",
+    "Demir",
+    "Engel",
+    "Fischer",
+    "Haddad",
+    "Ito",
+    "Jansen",
+    "Kowalski",
+    "Moreau",
+    "Nguyen",
+    "Olsen",
+    "Petrov",
+    "Rossi",
+    "Santos",
+    "Vogel",
+    "Weber",
+]
 
 
 def draw_button(canvas: Canvas, center: Point, radius: float, *, is_lit: bool) -> None:
