@@ -1,17 +1,12 @@
-import {createContext, useContext, useMemo, useSyncExternalStore} from 'react';
+import {useMemo, useSyncExternalStore} from 'react';
+
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 
 import type {MutationQueue} from './MutationQueue';
 import type {MutationType, QueueEntry, QueueSnapshot} from './types';
 
-export const MutationQueueContext = createContext<MutationQueue | null>(null);
-
-export function useMutationQueue(): MutationQueue {
-  const queue = useContext(MutationQueueContext);
-  if (!queue) {
-    throw new Error('useMutationQueue requires a MutationQueueProvider');
-  }
-  return queue;
-}
+export const [MutationQueueContext, useMutationQueue] =
+  createRequiredContext<MutationQueue>('MutationQueueContext');
 
 export function useQueueSnapshot(): QueueSnapshot {
   const queue = useMutationQueue();
