@@ -19,9 +19,10 @@ jest.mock('react-native-reanimated', () => ({
   useAnimatedProps: () => undefined,
 }));
 
-// The sheet library passes dependency arrays to Reanimated, which ignores them.
+// Both come from the sheet library: it passes dependency arrays that Reanimated
+// ignores, and it looks for native view handles, which Jest does not have.
 const LIBRARY_WARNING =
-  /^\[Reanimated\] Dependencies should only be used on the web/;
+  /^\[Reanimated\] Dependencies should only be used|^Couldn't find the scrollable node/;
 
 let consoleMessages: string[] = [];
 

@@ -7,6 +7,7 @@ import palettes from './palettes.json';
 extend([a11yPlugin, mixPlugin]);
 
 export const DOORPATH_COLOR = '#0B6E6E';
+export const LOGO_PATH_COLOR = '#FFC857';
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';

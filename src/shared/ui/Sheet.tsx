@@ -1,11 +1,12 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import {
+  useCallback,
   useEffect,
   useRef,
   useState,
@@ -26,6 +27,7 @@ import {useRegisterOpenSheet} from './SheetHost';
 import {sheetProps} from './sheetParts';
 
 const TOP_GAP = 24;
+const ANIMATION = {duration: 220};
 
 interface SheetProps {
   isOpen: boolean;
@@ -43,52 +45,35 @@ interface SheetProps {
 
 export function Sheet(props: SheetProps): ReactElement | null {
   const {isOpen} = props;
-  // Each opening mounts a new modal, so that it cannot race with the previous
-  // one's closing animation. The last open content stays up while it closes.
-  const [opening, setOpening] = useState({
-    count: 0,
-    props: null as SheetProps | null,
-  });
-  const [wasOpen, setWasOpen] = useState(false);
+  // The last open content stays up during the closing animation.
+  const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null);
+  // Each opening mounts a new panel, with new state in its children.
+  const [closeCount, setCloseCount] = useState(0);
+  const [panelKey, setPanelKey] = useState(0);
 
-  if (isOpen !== wasOpen) {
-    setWasOpen(isOpen);
+  if (isOpen && visibleProps !== props) {
+    setVisibleProps(props);
+    setPanelKey(closeCount);
   }
-  if (isOpen && opening.props !== props) {
-    setOpening({count: opening.count + (wasOpen ? 0 : 1), props});
-  }
+
+  useEffect(() => {
+    if (isOpen) {
+      return () => setCloseCount(count => count + 1);
+    }
+    const timer = setTimeout(() => setVisibleProps(null), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
 
   return (
-    opening.props && (
-      <SheetModal key={opening.count} {...opening.props} isOpen={isOpen} />
+    visibleProps && (
+      <Portal key={panelKey}>
+        <SheetPanel key={panelKey} {...visibleProps} isOpen={isOpen} />
+      </Portal>
     )
   );
 }
 
-function renderBackdrop(
-  props: BottomSheetBackdropProps,
-  isForm: boolean,
-): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      accessibilityHint={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={isForm ? 'none' : 'close'}
-    />
-  );
-}
-
-const renderFormBackdrop = (props: BottomSheetBackdropProps): ReactElement =>
-  renderBackdrop(props, true);
-const renderClosingBackdrop = (props: BottomSheetBackdropProps): ReactElement =>
-  renderBackdrop(props, false);
-
-function SheetModal({
+function SheetPanel({
   isOpen,
   onClose,
   title,
@@ -98,64 +83,69 @@ function SheetModal({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useRegisterOpenSheet();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const sheetRef = useRef<BottomSheet>(null);
   useBackHandler(isOpen, onClose);
-  useAnnouncement(isOpen ? title : null);
+  useAnnouncement(title);
 
   useEffect(() => {
-    if (!isOpen) {
-      return;
+    if (isOpen) {
+      return registerOpenSheet();
     }
     Keyboard.dismiss();
-    isPresentedRef.current = true;
-    modalRef.current?.present();
-    const unregister = registerOpenSheet();
-    return () => {
-      unregister();
-      if (isPresentedRef.current) {
-        isPresentedRef.current = false;
-        // The library replaces its ref on each render, so read the latest one.
-        // eslint-disable-next-line react-hooks/exhaustive-deps
-        modalRef.current?.dismiss();
-      }
-    };
+    sheetRef.current?.forceClose();
   }, [isOpen, registerOpenSheet]);
 
-  function handleDismiss(): void {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  }
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        accessibilityHint={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isForm ? 'none' : 'close'}
+      />
+    ),
+    [isForm],
+  );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      {...sheetProps}
-      stackBehavior="push"
-      topInset={insets.top + TOP_GAP}
-      keyboardBlurBehavior="restore"
-      enablePanDownToClose={!isForm}
-      backdropComponent={isForm ? renderFormBackdrop : renderClosingBackdrop}
-      onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-hidden={!isOpen}
-          onAccessibilityEscape={onClose}
-          className="gap-4 px-5"
-          style={{paddingBottom: insets.bottom + 16}}>
-          <View className="-mb-1 -mr-3 flex-row items-center">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+    <View
+      aria-hidden={!isOpen}
+      className="absolute inset-0"
+      style={{pointerEvents: isOpen ? 'auto' : 'none'}}>
+      <BottomSheet
+        ref={sheetRef}
+        {...sheetProps}
+        animationConfigs={ANIMATION}
+        topInset={insets.top + TOP_GAP}
+        keyboardBlurBehavior="restore"
+        enablePanDownToClose={!isForm}
+        backdropComponent={renderBackdrop}
+        onClose={isOpen ? onClose : undefined}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            className="gap-4 px-5"
+            style={{paddingBottom: insets.bottom + 16}}>
+            <View className="-mb-1 -mr-3 flex-row items-center">
+              <Text role="heading" variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                label={t('actions.close')}
+                onPress={onClose}
+              />
+            </View>
+            <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {PortalProvider} from '@gorhom/portal';
 import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
@@ -23,7 +23,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
 
   return (
     <SheetHostContext value={registerOpenSheet}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <View
           className="flex-1"
           collapsable={false}
@@ -33,7 +33,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
           }>
           {children}
         </View>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </SheetHostContext>
   );
 }

@@ -1,7 +1,25 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '@/shared/ui/Screen';
+import {useAccountQuery} from '@/entities/session/api/useAccountQuery';
+import {ErrorState} from '@/shared/ui/ErrorState';
+import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 
+import {EntryLayout} from './EntryLayout';
+import {SignOutButton} from './SignOutButton';
+
+/** Shown when the keychain has a token but the stored account is missing. */
 export function AccountLoadingScreen(): ReactElement {
-  return <Screen title="AccountLoadingScreen">{null}</Screen>;
+  const {error, refetch} = useAccountQuery();
+  return (
+    <EntryLayout>
+      {error ? (
+        <>
+          <ErrorState error={error} onRetry={refetch} />
+          <SignOutButton />
+        </>
+      ) : (
+        <SkeletonRows rowCount={2} />
+      )}
+    </EntryLayout>
+  );
 }

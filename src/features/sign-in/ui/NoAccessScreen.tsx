@@ -1,7 +1,47 @@
+import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Screen} from '@/shared/ui/Screen';
+import {Button} from '@/components/ui/Button';
+import {useAccountQuery} from '@/entities/session/api/useAccountQuery';
+import {getErrorMessage} from '@/shared/api/ApiError';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {useToast} from '@/shared/ui/Toast';
+
+import {EntryLayout} from './EntryLayout';
+import {SignOutButton} from './SignOutButton';
 
 export function NoAccessScreen(): ReactElement {
-  return <Screen title="NoAccessScreen">{null}</Screen>;
+  const {t} = useTranslation('signIn');
+  const {showToast} = useToast();
+  const {data: account, isFetching, refetch} = useAccountQuery();
+
+  async function checkAgain(): Promise<void> {
+    const {data, error} = await refetch();
+    if (error || data?.memberships.length === 0) {
+      showToast({
+        message: error ? getErrorMessage(error) : t('noAccess.stillNone'),
+      });
+    }
+  }
+
+  return (
+    <EntryLayout>
+      <EmptyState
+        className="p-0"
+        icon={MailQuestionMark}
+        title={t('noAccess.title')}
+        message={t('noAccess.message', {email: account?.user.email ?? ''})}
+      />
+      <View className="gap-2">
+        <Button
+          label={t('noAccess.checkAgain')}
+          isLoading={isFetching}
+          onPress={checkAgain}
+        />
+        <SignOutButton />
+      </View>
+    </EntryLayout>
+  );
 }

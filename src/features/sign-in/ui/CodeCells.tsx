@@ -1,0 +1,62 @@
+import {cn} from '@gluestack-ui/utils/nativewind-utils';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Input} from '@/components/ui/Input';
+import {Text} from '@/components/ui/Text';
+
+export const CODE_LENGTH = 6;
+
+interface CodeCellsProps {
+  code: string;
+  hasError: boolean;
+  onChange: (code: string) => void;
+}
+
+/** Six cells drawn under one invisible input, so that paste and autofill work. */
+export function CodeCells({
+  code,
+  hasError,
+  onChange,
+}: CodeCellsProps): ReactElement {
+  const {t} = useTranslation('signIn');
+  return (
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({length: CODE_LENGTH}, (_, index) => (
+          <View
+            key={index}
+            className={cn(
+              'h-14 flex-1 items-center justify-center rounded-md border border-outline bg-background',
+              index === code.length && 'border-2 border-brand-text',
+              hasError && 'border-danger',
+            )}>
+            <Text variant="title" maxFontSizeMultiplier={1.4}>
+              {code[index]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Input
+        autoFocus
+        caretHidden
+        aria-label={t('code.label')}
+        value={code}
+        onChangeText={text =>
+          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
+        }
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        // iOS sends no touches to a view whose opacity is below 0.01.
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: '100%',
+          opacity: 0.02,
+          color: 'transparent',
+        }}
+      />
+    </View>
+  );
+}
