@@ -78,6 +78,10 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+                # These detect a server that vanishes without closing the connection.
+                "keepalives_idle": 10,
+                "keepalives_interval": 5,
+                "tcp_user_timeout": 15_000,
                 "options": f"-c statement_timeout={settings.database_statement_timeout_seconds}s"
                 " -c timezone=UTC",
             },

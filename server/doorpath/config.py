@@ -1,10 +1,11 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Annotated, Literal, cast
+from typing import Annotated, Literal, Self, cast
 
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
+from limits import parse_many
+from pydantic import AfterValidator, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -12,8 +13,27 @@ MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
 REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 
 
+def validate_rate_limit(value: str) -> str:
+    try:
+        parse_many(value)
+    except ValueError:
+        raise ValueError("must have the form '5 per 15 minutes;20 per day'") from None
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+
+
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        # The aliases make errors name the environment variables.
+        alias_generator=str.upper,
+        populate_by_name=True,
+        case_sensitive=True,
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+        frozen=True,
+    )
 
     database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
@@ -33,9 +53,9 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
 
-    code_request_limit_per_email: str = "5 per 15 minutes;20 per day"
-    sign_in_limit_per_ip: str = "600 per 15 minutes"
-    invitation_limit_per_organization: str = "5000 per day"
+    code_request_limit_per_email: RateLimit = "5 per 15 minutes;20 per day"
+    sign_in_limit_per_ip: RateLimit = "600 per 15 minutes"
+    invitation_limit_per_organization: RateLimit = "5000 per day"
 
     trusted_proxy_count: int = Field(default=0, ge=0)
     socketio_async_mode: Literal["threading", "gevent"] = "threading"
@@ -63,6 +83,12 @@ class Settings(BaseSettings):
         if isinstance(value, str):
             return value.replace(",", " ").split()
         return value
+
+    @model_validator(mode="after")
+    def refuse_unencrypted_mail_password(self) -> Self:
+        if self.mail_password is not None and not self.mail_use_tls:
+            raise ValueError("MAIL_PASSWORD requires MAIL_USE_TLS=true")
+        return self
 
 
 def get_settings() -> Settings:

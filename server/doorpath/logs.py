@@ -3,16 +3,39 @@
 import logging
 import re
 import time
+import traceback
 from uuid import uuid4
 
+import psycopg
 import structlog
 from flask import Flask, Response, g, request
-from structlog.typing import Processor
+from sqlalchemy.exc import StatementError
+from structlog.typing import ExcInfo, Processor
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{1,64}", re.ASCII)
 
 logger = structlog.get_logger()
+
+
+def describe_exception(error: BaseException) -> str:
+    # PostgreSQL's DETAIL and CONTEXT lines quote row values, which include door codes.
+    if isinstance(error, StatementError):
+        return error.statement or ""
+    if isinstance(error, psycopg.Error) and error.diag.message_primary:
+        return error.diag.message_primary
+    return str(error)
+
+
+def format_exception(exc_info: ExcInfo) -> str:
+    """Format the traceback of an exception and of its causes, outermost first."""
+    lines = []
+    error: BaseException | None = exc_info[1]
+    while error is not None:
+        lines += traceback.format_tb(error.__traceback__)
+        lines.append(f"{type(error).__name__}: {describe_exception(error)}\n")
+        error = error.__cause__
+    return "".join(lines)
 
 
 def configure_logging(level: str) -> None:
@@ -21,7 +44,7 @@ def configure_logging(level: str) -> None:
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(format_exception),
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],

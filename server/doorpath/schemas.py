@@ -19,6 +19,7 @@ class RequestModel(BaseModel):
         populate_by_name=True,
         allow_inf_nan=False,
         str_strip_whitespace=True,
+        hide_input_in_errors=True,
     )
 
     @field_validator("*")
@@ -53,6 +54,7 @@ class ResponseModel(BaseModel):
         alias_generator=to_camel,
         populate_by_name=True,
         from_attributes=True,
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

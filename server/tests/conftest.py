@@ -15,6 +15,9 @@ from tests.mail_server import MailServer
 from tests.services import build_settings, create_temporary_database, delete_redis_keys
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile(
+    "thorough", parent=hypothesis_settings.get_profile("seeded"), max_examples=2000
+)
 hypothesis_settings.load_profile("seeded")
 
 
@@ -70,6 +73,7 @@ def app(migrated_app, settings):
 def inbox(mail_server):
     """The messages that arrive over SMTP during the test."""
     mail_server.messages.clear()
+    mail_server.refusal_by_recipient.clear()
     return mail_server.messages
 
 

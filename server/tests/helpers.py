@@ -1,3 +1,5 @@
+import re
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from contextvars import Context
@@ -68,3 +70,23 @@ def record_statements():
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", record)
+
+
+def wait_until(condition, timeout_seconds=30):
+    """Poll `condition` and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := condition()):
+        assert time.monotonic() < deadline, f"Timed out after {timeout_seconds} s"
+        time.sleep(0.05)
+    return result
+
+
+def read_sign_in_code(message):
+    return re.search(r"\b\d{6}\b", message.get_content())[0]
+
+
+def sign_in(client, inbox, email, **fields):
+    """Request a code for `email`, and return the response to its verification."""
+    client.post("/auth/email/request", json={"email": email})
+    body = {"email": email, "code": read_sign_in_code(inbox[-1]), **fields}
+    return client.post("/auth/email/verify", json=body)

@@ -12,6 +12,7 @@ class MailServer:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
+        self.refusal_by_recipient = {}
         self._controller = None
 
     def start(self):
@@ -20,6 +21,15 @@ class MailServer:
 
     def stop(self):
         self._controller.stop()
+
+    def find_messages(self, recipient):
+        return [message for message in self.messages if message["To"] == recipient]
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if address in self.refusal_by_recipient:
+            return self.refusal_by_recipient[address]
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))

@@ -50,12 +50,14 @@ def delete_redis_keys(key_prefix):
 
 
 def build_settings(**overrides):
+    """Return settings that no environment variable changes."""
+    fields = Settings.model_fields.items()
     return Settings(
         **{
+            **{name: field.default for name, field in fields if not field.is_required()},
             "redis_url": REDIS_URL,
             "redis_key_prefix": create_unique_name(),
             "secret_key": uuid4().hex + uuid4().hex,
-            "google_client_ids": [],
             "mail_server": "127.0.0.1",
             "mail_use_tls": False,
             "mail_default_sender": "Doorpath <doorpath@example.com>",

@@ -8,8 +8,6 @@ from doorpath.auth.models import SignInCode, User, UserSession
 from doorpath.contributions.erasure import erase_author_data
 from doorpath.database import db, get_current_time
 from doorpath.organizations.members import leave_all_organizations
-from doorpath.realtime.events import disconnect_room
-from doorpath.realtime.rooms import get_user_room
 
 
 def request_account_deletion(user_id: UUID) -> None:
@@ -19,7 +17,6 @@ def request_account_deletion(user_id: UUID) -> None:
     user.google_subject = None
     db.session.execute(delete(UserSession).where(UserSession.user_id == user_id))
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
-    disconnect_room(get_user_room(user_id))
 
 
 def erase_account(user: User) -> None:

@@ -9,8 +9,10 @@ from cachecontrol import CacheControl
 from google.auth.exceptions import GoogleAuthError, TransportError
 from google.auth.transport.requests import Request
 from google.oauth2.id_token import verify_oauth2_token
+from pydantic import BaseModel
 from requests import Session
 
+from doorpath.auth.emails import Email
 from doorpath.errors import ApiError, ServiceUnavailableError
 
 CERTIFICATE_TIMEOUT_SECONDS = 5
@@ -21,6 +23,14 @@ class InvalidGoogleTokenError(ApiError):
     status = HTTPStatus.BAD_REQUEST
     code = "invalid_google_token"
     message = "Google sign-in didn't work. Try again, or use your email."
+
+
+class GoogleClaims(BaseModel):
+    sub: str
+    email: Email
+    email_verified: bool = False
+    hd: str | None = None
+    name: str | None = None
 
 
 @dataclass(frozen=True)
@@ -48,20 +58,20 @@ def create_google_token_verifier(
             raise InvalidGoogleTokenError("Google sign-in isn't set up. Use your email.")
         # The library's messages can contain the token, so they are not chained.
         try:
-            claims = verify_oauth2_token(  # type: ignore[no-untyped-call]
+            payload = verify_oauth2_token(  # type: ignore[no-untyped-call]
                 token, send_request, audience=client_ids, clock_skew_in_seconds=CLOCK_SKEW_SECONDS
             )
-            subject, email = claims["sub"], claims["email"].lower()
+            claims = GoogleClaims.model_validate(payload)
         except TransportError:
             raise ServiceUnavailableError("Google can't be reached. Use your email.") from None
-        except (GoogleAuthError, KeyError, ValueError):
+        except (GoogleAuthError, TypeError, ValueError):
             raise InvalidGoogleTokenError from None
-        is_hosted = email.endswith("@gmail.com") or bool(claims.get("hd"))
+        is_hosted = claims.email.endswith("@gmail.com") or bool(claims.hd)
         return GoogleIdentity(
-            subject=subject,
-            email=email,
-            name=claims.get("name"),
-            is_email_authoritative=is_hosted and claims.get("email_verified") is True,
+            subject=claims.sub,
+            email=claims.email,
+            name=claims.name,
+            is_email_authoritative=is_hosted and claims.email_verified,
         )
 
     return verify_google_token

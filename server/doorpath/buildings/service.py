@@ -6,9 +6,15 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import JSON, aggregate_order_by
 
+from doorpath.addresses.models import StreetSection
 from doorpath.auth.identity import Member
 from doorpath.buildings import schemas
-from doorpath.buildings.models import Building, BuildingStatus, Marker, MarkerType, Step, Unlock
+from doorpath.buildings.availability import (
+    build_member_parameters,
+    read_availability,
+    select_with_availability,
+)
+from doorpath.buildings.models import Building, BuildingStatus, Marker, MarkerType, Step
 from doorpath.buildings.schemas import Availability
 from doorpath.buildings.unlocks import add_unlock
 from doorpath.contributions.open_requests import build_is_requested
@@ -31,32 +37,31 @@ def aggregate_rows(model: type[Marker] | type[Step]) -> ScalarSelect[Any]:
 
 
 # One statement reads one snapshot, so a response never mixes two versions of a building.
-BUILDING_QUERY = select(
-    Building.id,
-    Building.formatted_address,
-    Building.street,
-    Building.house_number,
-    Building.postcode,
-    Building.city,
-    Building.lat,
-    Building.lng,
-    Building.status,
-    Building.version,
-    Building.last_verified_at,
-    aggregate_rows(Marker).label("markers"),
-    aggregate_rows(Step).label("steps"),
-    build_is_requested(Building.id).label("is_requested"),
-    select(func.max(Unlock.expires_at))
-    .where(
-        Unlock.user_id == bindparam("user_id"),
-        Unlock.building_id == Building.id,
-        Unlock.expires_at > bindparam("now"),
+BUILDING_QUERY = select_with_availability(
+    select(
+        Building.id,
+        Building.formatted_address,
+        Building.street,
+        Building.house_number,
+        Building.postcode,
+        Building.city,
+        Building.lat,
+        Building.lng,
+        Building.status,
+        Building.version,
+        Building.last_verified_at,
+        Building.number_key,
+        StreetSection.street_key,
+        aggregate_rows(Marker).label("markers"),
+        aggregate_rows(Step).label("steps"),
+        build_is_requested(Building.id, bindparam("user_id")).label("is_requested"),
     )
-    .scalar_subquery()
-    .label("unlock_expires_at"),
-).where(
-    Building.id == bindparam("building_id"),
-    Building.organization_id == bindparam("organization_id"),
+    .join(StreetSection)
+    .where(
+        Building.id == bindparam("building_id"),
+        Building.organization_id == bindparam("organization_id"),
+    )
+    .subquery("records")
 )
 
 
@@ -72,27 +77,18 @@ def count_directions(directions: schemas.Directions) -> schemas.DirectionsCounts
 
 def get_building(member: Member, building_id: UUID) -> schemas.Building:
     """Return the building, with its directions only if `member` may read them."""
-    parameters = {
-        "building_id": building_id,
-        "organization_id": member.organization_id,
-        "user_id": member.user_id,
-        "now": get_current_time(),
-    }
+    parameters = build_member_parameters(member) | {"building_id": building_id}
     row = db.session.connection().execute(BUILDING_QUERY, parameters).first()
     if row is None:
         raise NotFoundError("This address no longer exists")
 
+    access = read_availability(member, row)
+    is_readable = (
+        access.availability is Availability.UNLOCKED and access.directions_building_id == row.id
+    )
     directions = schemas.Directions(markers=row.markers or [], steps=row.steps or [])
-    has_directions = row.status is BuildingStatus.AVAILABLE
-    is_readable = has_directions and (member.is_contributor or row.unlock_expires_at is not None)
-    availability = Availability.NO_DATA
-    if has_directions:
-        availability = Availability.UNLOCKED if is_readable else Availability.AVAILABLE
     return schemas.Building(
-        **row._asdict(),
-        availability=availability,
-        directions_building_id=row.id if has_directions else None,
-        directions_address=None,
+        **row._asdict() | access._asdict(),
         counts=count_directions(directions),
         directions=directions if is_readable else None,
     )

@@ -11,9 +11,5 @@ def get_member_room(organization_id: UUID, user_id: UUID) -> str:
     return f"member:{organization_id}:{user_id}"
 
 
-def get_user_room(user_id: UUID) -> str:
-    return f"user:{user_id}"
-
-
 def get_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
