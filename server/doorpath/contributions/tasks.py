@@ -1,3 +1,0 @@
-from typing import Any
-
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
