@@ -89,7 +89,9 @@ def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
         return Boundary.CLEAR
     if _ends_street_name(following.word) or following.separator == "-":
         return Boundary.INSIDE_NAME
-    if _ends_street_name(reading.street[-1].word) and not following.is_number:
+    words = [token.word for token in reading.street]
+    is_complete = _ends_street_name(words[-1]) and any(word.is_street_type for word in words)
+    if is_complete and not following.is_number:
         return Boundary.CLEAR
     dropped = reading.trailing[: len(reading.layout.street_range) - len(reading.street)]
     has_street_type = any(token.word.is_street_type for token in dropped)

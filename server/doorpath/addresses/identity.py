@@ -98,11 +98,11 @@ def is_same_address(first: Address, second: Address) -> bool:
     )
 
 
-def _add_former_address(building: Building, address: Address) -> None:
+def add_former_address(organization_id: UUID, building_id: UUID, address: Address) -> None:
     db.session.add(
         FormerAddress(
-            organization_id=building.organization_id,
-            building_id=building.id,
+            organization_id=organization_id,
+            building_id=building_id,
             street_key=address.street_key,
             **address._asdict(),
         )
@@ -117,7 +117,7 @@ def change_address(building: Building, address: Address) -> None:
     if address == building.address:
         return
     columns = _index_address(building.organization_id, address)
-    _add_former_address(building, building.address)
+    add_former_address(building.organization_id, building.id, building.address)
     for name, value in columns.items():
         setattr(building, name, value)
     db.session.flush()
@@ -128,7 +128,7 @@ def merge_draft(draft: Building, target: Building) -> None:
     if draft.version > 0:
         raise ValueError(f"Building {draft.id} has version {draft.version} and is no draft")
     lock_addresses(target.organization_id)
-    _add_former_address(target, draft.address)
+    add_former_address(target.organization_id, target.id, draft.address)
     aliases = select(SourceIdAlias.source_id).where(SourceIdAlias.building_id == draft.id)
     for source_id in filter(None, [draft.geocoder_id, *db.session.scalars(aliases)]):
         alias = insert(SourceIdAlias).values(

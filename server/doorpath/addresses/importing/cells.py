@@ -1,0 +1,109 @@
+"""Converts cell values to address fields. Equal values share one string, which saves memory."""
+
+import math
+import re
+from datetime import date, time, timedelta
+from functools import lru_cache
+
+from doorpath.addresses.importing.errors import RowError
+from doorpath.addresses.normalization import (
+    CACHE_SIZE,
+    clean_text,
+    normalize_house_number,
+    normalize_street,
+)
+from doorpath.addresses.units import extract_unit
+
+MAX_LENGTHS = {
+    "street": 200,
+    "number": 60,
+    "suffix": 20,
+    "address": 300,
+    "postcode": 20,
+    "city": 100,
+    "id": 200,
+}
+
+# Countries whose postcodes can start with 0, which a numeric spreadsheet cell drops.
+POSTCODE_LENGTHS = (
+    dict.fromkeys(["AU", "DK", "NO", "NZ"], 4)
+    | dict.fromkeys(
+        ["DE", "ES", "FI", "FR", "IT", "KR", "LT", "MX", "MY", "PR", "TR", "UA", "US"], 5
+    )
+    | dict.fromkeys(["RO", "SG"], 6)
+)
+
+_MISSING_VALUES = frozenset({"", "-", "n/a", "#n/a", "null", "none", "nan", "\\n"})
+_TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'(\d.*)|(\d+)\.0""")
+_DATE_PATTERN = re.compile(
+    r"\d{1,2}[./]\d{1,2}[./]\d{4}|\d{4}-\d\d-\d\d\b.*"
+    r"|\d\d?(-|\. )(jan|feb|mar|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)",
+    re.IGNORECASE,
+)
+_DATE_MESSAGE = "is a date; format the column as text and enter the value again"
+
+
+def _convert_to_text(value: object, field: str) -> str:
+    if isinstance(value, date | time | timedelta):
+        raise RowError(f"'{value}' {_DATE_MESSAGE}", field)
+    if isinstance(value, float) and value.is_integer():
+        return str(int(value))
+    return "" if value is None else str(value)
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def _clean_cell(text: str, field: str) -> str:
+    if len(text) > MAX_LENGTHS[field]:
+        raise RowError(f"the value has more than {MAX_LENGTHS[field]} characters", field)
+    text = clean_text(text)
+    if match := _TEXT_GUARD_PATTERN.fullmatch(text):
+        text = match[match.lastindex or 0]
+    return "" if text.lower() in _MISSING_VALUES else text
+
+
+def read_text(value: object, field: str) -> str:
+    return _clean_cell(value if isinstance(value, str) else _convert_to_text(value, field), field)
+
+
+def read_source_id(value: object) -> str:
+    """Return the id without the cleaning of other cells: ids are unique, so caching cannot help."""
+    text = (value if isinstance(value, str) else _convert_to_text(value, "id")).strip()
+    return text if len(text) <= MAX_LENGTHS["id"] and text.isprintable() else ""
+
+
+def read_postcode(value: object, country: str) -> str:
+    text = read_text(value, "postcode")
+    is_numeric_cell = isinstance(value, int | float) and text.isdecimal()
+    return text.zfill(POSTCODE_LENGTHS.get(country, 0)) if is_numeric_cell else text
+
+
+def check_street(street: str, field: str) -> str:
+    if not normalize_street(street):
+        raise RowError("the street is missing", field)
+    return street
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def read_house_number(number: str, suffix: str, field: str) -> str:
+    """Return the house number with its suffix and without a unit."""
+    if _DATE_PATTERN.fullmatch(number):
+        raise RowError(f"{number!r} {_DATE_MESSAGE}", field)
+    if not any(character.isdigit() for character in normalize_house_number(number)):
+        raise RowError(f"{number!r} has no digit" if number else "the number is missing", field)
+    separator = "-" if suffix[:1].isdigit() else " " if len(suffix) > 1 else ""
+    return extract_unit(number)[0] + separator + suffix
+
+
+def read_coordinate(value: object, field: str) -> float | None:
+    if value is None or value == "":
+        return None
+    try:
+        coordinate = float(str(value).replace(",", "."))
+    except ValueError:
+        text = clean_text(str(value)).lstrip("'").rstrip("°")
+        if text.lower() in _MISSING_VALUES:
+            return None
+        if text != value:
+            return read_coordinate(text, field)
+        raise RowError(f"{text[:40]!r} is not a number in decimal degrees", field) from None
+    return None if math.isnan(coordinate) else coordinate

@@ -1,0 +1,74 @@
+"""Streams a GeoJSON feature collection, or one feature per line, as rows."""
+
+import codecs
+from collections.abc import Iterator
+from pathlib import Path
+from typing import Any
+
+import ijson
+
+from doorpath.addresses.importing.errors import ImportFileError, RowError
+
+MAX_COLUMN_COUNT = 2000
+
+# These come first, so that the geometry wins over properties with the same names.
+GEOMETRY_COLUMNS = ["lng", "lat"]
+
+
+def _read_features(path: Path, encoding: str) -> Iterator[Any]:
+    with path.open("rb") as raw_file:
+        try:
+            file = codecs.EncodedFile(raw_file, "utf_8", encoding)
+            keys = (key for key, _, _ in ijson.parse(file, multiple_values=True))
+            first_key = next((key for key in keys if key in ("features", "geometry")), None)
+            if first_key is None:
+                raise ImportFileError("this JSON is not GeoJSON: it has no features")
+            raw_file.seek(0)
+            file = codecs.EncodedFile(raw_file, "utf_8", encoding)
+            prefix = "features.item" if first_key == "features" else ""
+            yield from ijson.items(file, prefix, multiple_values=True, use_float=True)
+        except ijson.JSONError as error:
+            reason = str(error).splitlines()[0]
+            raise ImportFileError(f"this is not valid JSON ({reason})") from None
+
+
+def _get_properties(feature: Any) -> dict[str, Any]:
+    properties = feature.get("properties") if isinstance(feature, dict) else None
+    if not isinstance(properties, dict):
+        return {}
+    return {"id": feature.get("id")} | properties
+
+
+def list_columns(path: Path, encoding: str) -> list[str]:
+    names: dict[str, object] = {}
+    for feature in _read_features(path, encoding):
+        names |= _get_properties(feature)
+        if len(names) > MAX_COLUMN_COUNT:
+            raise ImportFileError(f"the features have more than {MAX_COLUMN_COUNT} properties")
+    return [*GEOMETRY_COLUMNS, *names]
+
+
+def _list_positions(coordinates: Any) -> list[Any]:
+    if isinstance(coordinates[0], list):
+        return [position for part in coordinates for position in _list_positions(part)]
+    return [coordinates]
+
+
+def _find_centre(geometry: Any) -> list[float | None]:
+    """Return the longitude and latitude of a point, or of the centre of an outline's bounds."""
+    if geometry is None:
+        return [None, None]
+    positions = _list_positions(geometry["coordinates"])
+    axes = ([float(position[axis]) for position in positions] for axis in (0, 1))
+    return [(min(values) + max(values)) / 2 for values in axes]
+
+
+def read_rows(path: Path, encoding: str, names: list[str]) -> Iterator[list[object] | RowError]:
+    for feature in _read_features(path, encoding):
+        try:
+            centre = _find_centre(feature.get("geometry"))
+        except (AttributeError, LookupError, TypeError, ValueError):
+            yield RowError("the geometry has no valid coordinates")
+            continue
+        properties = _get_properties(feature)
+        yield [*centre, *(properties.get(name) for name in names[len(GEOMETRY_COLUMNS) :])]

@@ -1,0 +1,143 @@
+"""Decides which imported rows are new buildings, changes to drafts, or already stored."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from typing import NamedTuple
+from uuid import UUID
+
+from doorpath.addresses.address import Address, localities_agree, measure_distance
+from doorpath.addresses.identity import is_same_address, select_same_address
+from doorpath.addresses.importing.records import Record, load_source_records, load_street_records
+from doorpath.addresses.importing.rows import SourceRow
+
+# A source id proves little alone, because unrelated files number their rows 1, 2, 3. It gives a
+# draft another address only when the position stays within this distance.
+RENAME_RADIUS_METERS = 5
+
+
+@dataclass(slots=True)
+class ImportedBuilding:
+    """The rows that are one building, such as the units of one address."""
+
+    address: Address
+    source_ids: list[str]
+
+
+class Update(NamedTuple):
+    building_id: UUID
+    previous: Address
+    address: Address
+
+
+@dataclass
+class Plan:
+    new_buildings: list[ImportedBuilding] = field(default_factory=list)
+    updates: list[Update] = field(default_factory=list)
+    new_aliases: set[tuple[UUID, str]] = field(default_factory=set)
+    unchanged_count: int = 0
+
+
+def _fill_blanks(address: Address, other: Address) -> Address:
+    located = address if address.lat is not None else other
+    postcode, city = address.postcode or other.postcode, address.city or other.city
+    return Address(address.street, address.house_number, postcode, city, located.lat, located.lng)
+
+
+def _merge_rows(rows: list[SourceRow]) -> dict[str, list[ImportedBuilding]]:
+    """Group the rows of one street into buildings, by number key. Earlier rows take precedence."""
+    buildings: dict[str, list[ImportedBuilding]] = {}
+    for address, source_id in rows:
+        same_number = buildings.setdefault(address.number_key, [])
+        building = select_same_address(address, same_number) if same_number else None
+        if building is None:
+            same_number.append(ImportedBuilding(address, [source_id] if source_id else []))
+            continue
+        building.address = _fill_blanks(building.address, address)
+        if source_id:
+            building.source_ids.append(source_id)
+    return buildings
+
+
+def _is_revision(address: Address, stored: Address) -> bool:
+    """Return whether `address`, which has the source id of `stored`, is that building."""
+    if (address.street_key, address.number_key) == (stored.street_key, stored.number_key):
+        return localities_agree(address, stored)
+    distance = measure_distance(address.position, stored.position)
+    return distance is not None and distance <= RENAME_RADIUS_METERS
+
+
+class Planner:
+    def __init__(self, organization_id: UUID, rows_by_street: Mapping[str, list[SourceRow]]):
+        self.organization_id = organization_id
+        self.rows_by_street = rows_by_street
+
+    def plan_streets(self, street_keys: list[str]) -> Plan:
+        plan = Plan()
+        stored = load_street_records(self.organization_id, street_keys)
+        unmatched = []
+        for street_key in street_keys:
+            for number_key, buildings in _merge_rows(self.rows_by_street[street_key]).items():
+                records = stored.get((street_key, number_key))
+                if records is None:
+                    unmatched += buildings
+                    continue
+                present = [record for record in records if not record.is_former]
+                for building in buildings:
+                    record = select_same_address(building.address, present) or select_same_address(
+                        building.address, records
+                    )
+                    if record is None:
+                        unmatched.append(building)
+                    else:
+                        _plan_match(plan, building, record)
+        self._plan_unmatched(plan, unmatched)
+        return plan
+
+    def _plan_unmatched(self, plan: Plan, buildings: list[ImportedBuilding]) -> None:
+        source_ids = [source_id for building in buildings for source_id in building.source_ids]
+        records_by_id = load_source_records(self.organization_id, source_ids)
+        for building in buildings:
+            record = self._find_revised_record(building, records_by_id) if records_by_id else None
+            if record is None:
+                plan.new_buildings.append(building)
+            else:
+                _plan_match(plan, building, record)
+
+    def _find_revised_record(
+        self, building: ImportedBuilding, records_by_id: dict[str, list[Record]]
+    ) -> Record | None:
+        for source_id in building.source_ids:
+            records = records_by_id.get(source_id, [])
+            for record in records:
+                if _is_revision(building.address, record.address) and not any(
+                    self._is_imported(other.address)
+                    for other in records
+                    if other.building_id == record.building_id
+                ):
+                    return record
+        return None
+
+    def _is_imported(self, address: Address) -> bool:
+        rows = self.rows_by_street.get(address.street_key, [])
+        return any(is_same_address(row.address, address) for row in rows)
+
+
+def _plan_match(plan: Plan, building: ImportedBuilding, record: Record) -> None:
+    if not record.is_former:
+        known_ids = {record.source_id, *record.source_id_aliases}
+        new_ids = set(building.source_ids) - known_ids
+        plan.new_aliases.update((record.building_id, source_id) for source_id in new_ids)
+    # Rows from another source than the draft's own only fill its blank fields.
+    is_own_source = (
+        not building.source_ids or not record.source_id or record.source_id in building.source_ids
+    )
+    if is_own_source or not is_same_address(building.address, record.address):
+        address = _fill_blanks(building.address, record.address)
+    else:
+        address = _fill_blanks(record.address, building.address)
+    if record.is_editable and address != record.address:
+        plan.updates.append(Update(record.building_id, record.address, address))
+        record.address = address
+    else:
+        plan.unchanged_count += 1
+    record.is_editable = False  # One update per import, or two rows would alternate.

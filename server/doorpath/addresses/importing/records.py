@@ -1,0 +1,106 @@
+"""Loads the stored buildings that imported rows can be."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from doorpath.addresses.address import Address
+from doorpath.addresses.models import FormerAddress, SourceIdAlias, StreetSection
+from doorpath.buildings.models import Building, BuildingStatus
+from doorpath.database import db
+
+
+@dataclass(slots=True)
+class Record:
+    """A building's present address or one of its former addresses."""
+
+    building_id: UUID
+    address: Address
+    is_editable: bool = False
+    """True for the present address of a draft at version 0."""
+    source_id: str | None = None
+    source_id_aliases: list[str] = field(default_factory=list)
+    is_former: bool = False
+
+
+def _is_any(column: SQLColumnExpression[Any], values: Iterable[str]) -> ColumnElement[bool]:
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def _is_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def _load_records(
+    organization_id: UUID, is_present: ColumnElement[bool], is_former: ColumnElement[bool]
+) -> list[Record]:
+    is_editable = (Building.version == 0) & (Building.status == BuildingStatus.DRAFT)
+    aliases = select(SourceIdAlias.source_id).where(SourceIdAlias.building_id == Building.id)
+    present_query = (
+        select(
+            Building.id,
+            is_editable,
+            Building.geocoder_id,
+            func.array(aliases.scalar_subquery()),
+            *(getattr(Building, name) for name in Address._fields),
+        )
+        .join(StreetSection)
+        .where(StreetSection.organization_id == organization_id, is_present)
+        .order_by(Building.version.desc(), Building.id)
+    )
+    former_query = select(
+        FormerAddress.building_id, *(getattr(FormerAddress, name) for name in Address._fields)
+    ).where(FormerAddress.organization_id == organization_id, is_former)
+    connection = db.session.connection()
+    return [
+        *(
+            Record(row[0], Address(*row[4:]), *row[1:4])
+            for row in connection.execute(present_query)
+        ),
+        *(
+            Record(row[0], Address(*row[1:]), is_former=True)
+            for row in connection.execute(former_query)
+        ),
+    ]
+
+
+def load_street_records(
+    organization_id: UUID, street_keys: list[str]
+) -> dict[tuple[str, str], list[Record]]:
+    """Return the records on the streets by street key and number key."""
+    records = defaultdict(list)
+    for record in _load_records(
+        organization_id,
+        _is_any(StreetSection.street_key, street_keys),
+        _is_any(FormerAddress.street_key, street_keys),
+    ):
+        records[record.address.street_key, record.address.number_key].append(record)
+    return records
+
+
+def load_source_records(organization_id: UUID, source_ids: list[str]) -> dict[str, list[Record]]:
+    """Return, by source id, the present and former addresses of the buildings that have it."""
+    own_ids = select(Building.geocoder_id, Building.id).where(
+        Building.organization_id == organization_id, _is_any(Building.geocoder_id, source_ids)
+    )
+    aliases = select(SourceIdAlias.source_id, SourceIdAlias.building_id).where(
+        SourceIdAlias.organization_id == organization_id,
+        _is_any(SourceIdAlias.source_id, source_ids),
+    )
+    ids_by_building = defaultdict(list)
+    for source_id, building_id in db.session.execute(own_ids.union_all(aliases)):
+        ids_by_building[building_id].append(source_id)
+    records = defaultdict(list)
+    for record in _load_records(
+        organization_id,
+        _is_any_id(Building.id, ids_by_building),
+        _is_any_id(FormerAddress.building_id, ids_by_building),
+    ):
+        for source_id in ids_by_building[record.building_id]:
+            records[source_id].append(record)
+    return records

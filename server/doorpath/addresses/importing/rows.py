@@ -1,0 +1,159 @@
+"""Turns the rows of a table into addresses, and collects them by street."""
+
+from collections import defaultdict
+from collections.abc import Callable
+from operator import itemgetter
+from pathlib import Path
+from typing import NamedTuple
+
+from doorpath.addresses.address import Address, Position, measure_distance
+from doorpath.addresses.importing.cells import (
+    check_street,
+    read_coordinate,
+    read_house_number,
+    read_postcode,
+    read_source_id,
+    read_text,
+)
+from doorpath.addresses.importing.columns import HEADER_NAMES, ColumnOverrides
+from doorpath.addresses.importing.errors import ImportFileError, RowError
+from doorpath.addresses.importing.tables import Cells, Table, check_row_count, read_tables
+from doorpath.addresses.parser import parse_address
+from doorpath.addresses.parts import extract_parts
+from doorpath.organizations.models import Organization
+
+MAX_REPORTED_ERRORS = 1000
+# Coordinates count as swapped when they are far from the organization and near it if swapped.
+SWAPPED_NEAR_METERS = 100_000
+SWAPPED_FAR_METERS = 500_000
+
+
+class SourceRow(NamedTuple):
+    address: Address
+    source_id: str
+
+
+class CoordinateRangeError(RowError):
+    pass
+
+
+def _read_position(lat_cell: object, lng_cell: object) -> tuple[float, float] | tuple[None, None]:
+    lat, lng = read_coordinate(lat_cell, "lat"), read_coordinate(lng_cell, "lng")
+    if not lat and not lng:  # Geocoders write 0, 0 for "not found".
+        return None, None
+    if lat is None or lng is None:
+        raise RowError("one of the two coordinates is missing", "lat" if lat is None else "lng")
+    if abs(lat) > 90:
+        raise CoordinateRangeError(f"{lat} is not a latitude between -90 and 90", "lat")
+    if abs(lng) > 180:
+        raise CoordinateRangeError(f"{lng} is not a longitude between -180 and 180", "lng")
+    return lat, lng
+
+
+def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRow]:
+    indexes, width = table.header.indexes, len(table.header.names)
+    has_components = "street" in indexes
+    # An absent field reads the padding after the last column.
+    select_cells = itemgetter(*(indexes.get(field, width) for field in HEADER_NAMES))
+    padding = [""] * (width + 1)
+
+    def read_row(cells: Cells) -> SourceRow:
+        if len(cells) > width and not _is_blank(cells[width:]):
+            raise RowError(f"it has {len(cells)} cells and the header has {width}")
+        street, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
+            [*cells, *padding]
+        )
+        number = read_text(number, "number")
+        postcode, city = read_postcode(postcode, country), read_text(city, "city")
+        if has_components:
+            street = check_street(read_text(street, "street"), "street")
+        else:
+            text = read_text(text, "address")
+            parts = extract_parts(parse_address(text, country))
+            street = check_street(parts.street, "address")
+            number = parts.house_number or number
+            postcode, city = postcode or parts.postcode, city or parts.city
+        number_field = "number" if "number" in indexes else "address"
+        number = read_house_number(number, read_text(suffix, "suffix"), number_field)
+        address = Address(street, number, postcode, city, *_read_position(lat, lng))
+        return SourceRow(address, read_source_id(source_id))
+
+    return read_row
+
+
+def _is_blank(cells: Cells) -> bool:
+    return all(cell is None or not str(cell).strip(" \t\xa0\x1a") for cell in cells)
+
+
+def _describe_error(table: Table, row_number: int, error: RowError) -> str:
+    location = f"{table.name}, {table.row_noun} {row_number}"
+    if error.field in table.header.indexes:
+        location += f", column {table.header.names[table.header.indexes[error.field]]}"
+    return f"{location}: {error}"
+
+
+class RowCollector:
+    """Reads files completely, so that a refused file stops the import before any write."""
+
+    def __init__(self, organization: Organization, report: Callable[[str], None]) -> None:
+        self.organization = organization
+        self.report = report
+        self.rows_by_street: dict[str, list[SourceRow]] = defaultdict(list)
+        self.row_count = 0
+        self.error_count = 0
+        self.errors: list[str] = []
+
+    def read_file(self, path: Path, overrides: ColumnOverrides) -> None:
+        try:
+            for table in read_tables(path, overrides):
+                names, indexes = table.header.names, table.header.indexes
+                columns = ", ".join(f"{field}={names[index]}" for field, index in indexes.items())
+                self.report(f"Reading {table.name} with the columns {columns}")
+                self._read_table(table)
+        except (ImportFileError, OSError, UnicodeError) as error:
+            raise ImportFileError(f"{path}: {error}") from None
+
+    def _read_table(self, table: Table) -> None:
+        read_row = _create_row_reader(table, self.organization.country)
+        located_count, out_of_range_count = 0, 0
+        for row_number, cells in enumerate(table.rows, table.first_row_number):
+            try:
+                if isinstance(cells, RowError):
+                    raise cells
+                row = read_row(cells)
+            except RowError as error:
+                out_of_range_count += isinstance(error, CoordinateRangeError)
+                if isinstance(cells, RowError) or not (
+                    _is_blank(cells) or list(cells) == table.header.names
+                ):
+                    self._add_error(_describe_error(table, row_number, error))
+                continue
+            if row.address.lat is not None:
+                located_count += 1
+                if located_count == 1:
+                    self._check_axis_order(row.address)
+            self.rows_by_street[row.address.street_key].append(row)
+            self.row_count += 1
+            check_row_count(self.row_count)
+        if out_of_range_count > located_count:
+            raise ImportFileError(
+                "the coordinates are projected or swapped: most are not WGS 84 degrees. Convert "
+                "them to EPSG:4326, or import without them with --column lat= --column lng="
+            )
+
+    def _add_error(self, description: str) -> None:
+        self.error_count += 1
+        if len(self.errors) < MAX_REPORTED_ERRORS:
+            self.errors.append(description)
+
+    def _check_axis_order(self, address: Address) -> None:
+        centre = Position(self.organization.default_lat, self.organization.default_lng)
+        swapped = Position(address.lng or 0, address.lat or 0)
+        distance = measure_distance(centre, address.position) or 0
+        swapped_distance = measure_distance(centre, swapped) or 0
+        if distance > SWAPPED_FAR_METERS and swapped_distance < SWAPPED_NEAR_METERS:
+            raise ImportFileError(
+                f"latitude and longitude are swapped: lat={address.lat}, lng={address.lng} is "
+                f"{distance / 1000:.0f} km from the organization's map centre. Name the columns "
+                "with --column lat=NAME --column lng=NAME"
+            )
