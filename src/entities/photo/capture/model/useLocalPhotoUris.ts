@@ -1,0 +1,31 @@
+import {useQueries, type UseQueryResult} from '@tanstack/react-query';
+
+import type {LocalPhoto} from './localPhoto';
+import {useLocalPhotos} from './useLocalPhotos';
+
+type UriEntry = [photoId: string, uri: string | null];
+
+function combineUris(
+  results: UseQueryResult<UriEntry>[],
+): Record<string, string> {
+  return Object.fromEntries(
+    results.flatMap(({data}) => (data?.[1] ? [[data[0], data[1]]] : [])),
+  );
+}
+
+/** URIs by photo id, for `LocalPhotoUrisContext`. */
+export function useLocalPhotoUris(
+  photos: LocalPhoto[],
+): Record<string, string> {
+  const localPhotos = useLocalPhotos();
+  return useQueries({
+    queries: photos.map(photo => ({
+      queryKey: ['local-photo', 'uri', photo.id],
+      queryFn: async (): Promise<UriEntry> => [
+        photo.id,
+        await localPhotos.getUri(photo),
+      ],
+    })),
+    combine: combineUris,
+  });
+}
