@@ -24,23 +24,30 @@ def find_free_port():
         return listener.getsockname()[1]
 
 
-@contextmanager
-def create_temporary_database():
-    """Create an empty database, yield its URL, and drop it."""
-    name = create_unique_name()
+def get_database_url(name):
+    return DATABASE_SERVER_URL.set(database=name).render_as_string(hide_password=False)
+
+
+def execute_on_server(statement):
+    """Run `statement` in the maintenance database, and return its rows if it has any."""
     engine = create_engine(
-        DATABASE_SERVER_URL.set(database="postgres"),
-        isolation_level="AUTOCOMMIT",
-        poolclass=NullPool,
+        get_database_url("postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
     )
     with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
-        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+        result = connection.execute(text(statement))
+        return result.all() if result.returns_rows else None
+
+
+@contextmanager
+def create_temporary_database(template="template0", synchronous_commit="off"):
+    """Create a database, yield its URL, and drop it."""
+    name = create_unique_name()
+    execute_on_server(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE {template}")
+    execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = {synchronous_commit}")
     try:
-        yield DATABASE_SERVER_URL.set(database=name).render_as_string(hide_password=False)
+        yield get_database_url(name)
     finally:
-        with engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+        execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 def delete_redis_keys(key_prefix):

@@ -15,6 +15,7 @@ from schemathesis.specs.openapi.checks import (
     response_schema_conformance,
     status_code_conformance,
 )
+from werkzeug import Response
 
 from tests.sample_requests import ROUTES
 from tests.scene import Scene
@@ -30,8 +31,13 @@ EXAMPLE_COUNT = settings.default.max_examples // 20
 
 @pytest.fixture(scope="module")
 def schema(migrated_app):
+    def call_app(environ, start_response):
+        # Buffering closes a photo's file, which Schemathesis would leave open.
+        response = Context().run(Response.from_app, migrated_app, environ, buffered=True)
+        return response(environ, start_response)
+
     schema = schemathesis.openapi.from_dict(migrated_app.api_doc)
-    schema.app = migrated_app
+    schema.app = call_app
     schema.config.generation.update(with_security_parameters=False)
     return schema
 
@@ -63,7 +69,7 @@ def test_route_follows_the_schema(app, schema, operation_id, courier, contributo
         for headers, path_parameters in callers:
             # Generated ids would never get past the 404.
             case.path_parameters = path_parameters
-            response = Context().run(case.call, headers=headers)
+            response = case.call(headers=headers)
             case.validate_response(response, checks=CHECKS)
 
     check_case()
