@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import {PendingShareProvider} from '@/features/share-intake/ui/PendingShareProvider';
 import {AdaptersContext} from '@/shared/adapters/AdaptersContext';
 import type {Adapters, AppConfig} from '@/shared/adapters/types';
 import {i18n} from '@/shared/i18n/i18n';
@@ -31,9 +32,11 @@ export function App({adapters, config}: AppProps): ReactElement {
           <AdaptersContext value={adapters}>
             <ErrorBoundary>
               <DeviceProviders config={config}>
-                <SessionProviders>
-                  <RootNavigator />
-                </SessionProviders>
+                <PendingShareProvider>
+                  <SessionProviders>
+                    <RootNavigator />
+                  </SessionProviders>
+                </PendingShareProvider>
               </DeviceProviders>
             </ErrorBoundary>
           </AdaptersContext>

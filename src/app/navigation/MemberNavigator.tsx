@@ -12,6 +12,7 @@ import {InviteMembersScreen} from '@/features/organization-settings/ui/InviteMem
 import {MembersScreen} from '@/features/organization-settings/ui/MembersScreen';
 import {UnlockPolicyScreen} from '@/features/organization-settings/ui/UnlockPolicyScreen';
 import {ReviewScreen} from '@/features/review-queue/ui/ReviewScreen';
+import {useOpenPendingShare} from '@/features/share-intake/model/useOpenPendingShare';
 import {ShareIntakeScreen} from '@/features/share-intake/ui/ShareIntakeScreen';
 import {AddStopsScreen} from '@/features/stop-lists/ui/AddStopsScreen';
 import {StopListScreen} from '@/features/stop-lists/ui/StopListScreen';
@@ -24,6 +25,7 @@ export function MemberNavigator(): ReactElement {
   const isContributor = useHasRole('contributor');
   const isAdmin = useHasRole('admin');
   const isMotionReduced = useReducedMotion();
+  useOpenPendingShare();
 
   return (
     <Stack.Navigator

@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {SharedContent} from '../adapters/types';
 import type {Schemas} from '../api/types';
 
 /** An address as the previous screen knew it. Search results and stops fit. */
@@ -18,6 +19,11 @@ export type AddressReference = Pick<
 export interface StopReference {
   listId: string;
   stopId: string;
+}
+
+export interface Share {
+  id: string;
+  content: SharedContent;
 }
 
 export type DrawerParams = {
@@ -48,7 +54,7 @@ export type RootStackParams = {
   };
   StopList: {listId: string};
   AddStops: {listId: string; mode?: 'search' | 'paste'};
-  ShareIntake: undefined;
+  ShareIntake: {share: Share};
   ContributionEditor:
     | {
         /** "Add this building" or "Suggest edit". */
