@@ -62,14 +62,10 @@ def measure_distance(first: Position | None, second: Position | None) -> float |
 
 def format_address(address: Address, country: str | None) -> str:
     """Return "street and number, locality" in the order that `country` uses."""
-    street_line = [address.street, address.house_number]
-    locality_line = [address.postcode, address.city]
-    if country in NUMBER_FIRST_COUNTRIES:
-        street_line.reverse()
-    if country in CITY_FIRST_COUNTRIES:
-        locality_line.reverse()
-    lines = (" ".join(filter(None, line)) for line in (street_line, locality_line))
-    return ", ".join(filter(None, lines))
+    street, number, postcode, city, _, _ = address
+    line = f"{number} {street}" if country in NUMBER_FIRST_COUNTRIES else f"{street} {number}"
+    locality = f"{city} {postcode}" if country in CITY_FIRST_COUNTRIES else f"{postcode} {city}"
+    return f"{line}, {locality.strip()}" if postcode or city else line
 
 
 def is_same_postcode(first_key: str, second_key: str) -> bool:

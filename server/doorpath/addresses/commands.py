@@ -1,3 +1,6 @@
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
 from uuid import UUID
@@ -61,6 +64,16 @@ def _read_files(
     return collector
 
 
+@contextmanager
+def _pause_garbage_collector() -> Iterator[None]:
+    """Rows form no reference cycles, and scanning them for some takes a fifth of an import."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
 def _describe_address(address: Address, country: str) -> str:
     position = f"{address.lat}, {address.lng}" if address.position else "no coordinates"
     return f"{format_address(address, country)} ({position})"
@@ -80,6 +93,7 @@ def _describe_address(address: Address, country: str) -> str:
     help=f"Read FIELD from the column NAME; ignore it if NAME is empty. FIELD is one of "
     f"{', '.join(HEADER_NAMES)}.",
 )
+@_pause_garbage_collector()
 def import_addresses(
     organization_id: UUID, files: tuple[Path, ...], dry_run: bool, columns: tuple[str, ...]
 ) -> None:

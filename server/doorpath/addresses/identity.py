@@ -28,10 +28,14 @@ class HasAddress(Protocol):
 Record = TypeVar("Record", bound=HasAddress)
 
 
-def lock_addresses(organization_id: UUID) -> None:
-    """Serialize the changes to an organization's addresses until the transaction ends."""
+def lock_addresses(organization_id: UUID, *, shared: bool = False) -> None:
+    """Serialize the changes to an organization's addresses until the transaction ends.
+
+    The batches of one import have no street in common, so they take the lock as `shared`.
+    """
+    lock = func.pg_advisory_xact_lock_shared if shared else func.pg_advisory_xact_lock
     lock_id = func.hashtextextended(f"addresses:{organization_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    db.session.execute(select(lock(lock_id)))
 
 
 def select_same_address(address: Address, records: Iterable[Record]) -> Record | None:

@@ -29,6 +29,7 @@ class StreetSection(Base):
             "city_key",
             name="uq_street_sections_keys",
         ),
+        UniqueConstraint("id", "organization_id"),
         Index(None, "organization_id", "postcode_key"),
         Index(None, "organization_id", "city_key"),
     )
@@ -48,7 +49,8 @@ class StreetTerm(Base):
 
     __tablename__ = "street_terms"
 
-    organization_id: Mapped[OrganizationId] = mapped_column(primary_key=True)
+    # No foreign key: terms are derived data, and its check would double the time to write them.
+    organization_id: Mapped[UUID] = mapped_column(primary_key=True)
     term: Mapped[Key] = mapped_column(primary_key=True)
     street: Mapped[Key] = mapped_column(primary_key=True)
 

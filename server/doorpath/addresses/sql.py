@@ -9,12 +9,19 @@ from sqlalchemy import (
     Float,
     SQLColumnExpression,
     TableValuedAlias,
+    Text,
+    Uuid,
+    any_,
     bindparam,
+    cast,
     column,
     func,
+    literal,
     literal_column,
+    select,
 )
 from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import TypeEngine
 
 from doorpath.addresses.address import METERS_PER_DEGREE
@@ -38,6 +45,13 @@ def build_record_set(name: str, **column_types: type[TypeEngine[Any]]) -> TableV
     columns = (column(key, column_type) for key, column_type in column_types.items())
     function = func.json_to_recordset(bindparam(name, type_=JSON))
     return function.table_valued(*columns).render_derived(name=name, with_types=True)
+
+
+def is_any_of(key: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Return `key IN values` with one bind parameter, however many values there are."""
+    texts = func.json_array_elements_text(literal(list(map(str, values)), JSON))
+    item_type = Uuid if isinstance(key.type, Uuid) else Text
+    return key == any_(func.array(select(cast(texts, item_type)).scalar_subquery()))
 
 
 def build_distance(

@@ -1,16 +1,22 @@
 """Keeps street sections and search terms in step with the buildings."""
 
 from collections.abc import Iterator, Sequence
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Text, any_, insert, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 
 from doorpath.addresses.address import Address
 from doorpath.addresses.models import StreetSection, StreetTerm
-from doorpath.addresses.normalization import normalize_city, normalize_postcode, split_words
-from doorpath.addresses.sql import copy_rows
+from doorpath.addresses.normalization import (
+    CACHE_SIZE,
+    normalize_city,
+    normalize_postcode,
+    normalize_street,
+    split_words,
+)
+from doorpath.addresses.sql import copy_rows, is_any_of
 from doorpath.addresses.terms import (
     build_cell_terms,
     build_prefix_terms,
@@ -30,19 +36,17 @@ class SectionKey(NamedTuple):
 _KEY_COLUMNS = [getattr(StreetSection, name) for name in SectionKey._fields]
 
 
-def _build_section_key(address: Address) -> SectionKey:
+@lru_cache(maxsize=CACHE_SIZE)
+def _build_section_key(street: str, cell: str, postcode: str, city: str) -> SectionKey:
     return SectionKey(
-        address.street_key,
-        get_cell(address.position),
-        normalize_postcode(address.postcode),
-        normalize_city(address.city),
+        normalize_street(street), cell, normalize_postcode(postcode), normalize_city(city)
     )
 
 
 def _load_section_ids(organization_id: UUID, street_keys: set[str]) -> dict[SectionKey, int]:
     query = select(StreetSection.id, *_KEY_COLUMNS).where(
         StreetSection.organization_id == organization_id,
-        StreetSection.street_key == any_(literal(list(street_keys), ARRAY(Text))),
+        is_any_of(StreetSection.street_key, street_keys),
     )
     return {SectionKey(*key): section_id for section_id, *key in db.session.execute(query)}
 
@@ -66,27 +70,35 @@ def _list_new_terms(
         yield from ((term, address.street) for term in terms)
 
 
+def _insert_sections(
+    organization_id: UUID, stored_keys: list[SectionKey], new_sections: dict[SectionKey, Address]
+) -> None:
+    owner = str(organization_id)
+    terms = _list_new_terms(stored_keys, new_sections)
+    copy_rows(StreetTerm, ("organization_id", "term", "street"), ((owner, *term) for term in terms))
+    copy_rows(
+        StreetSection,
+        ("organization_id", "lat", "lng", *SectionKey._fields),
+        ((owner, address.lat, address.lng, *key) for key, address in new_sections.items()),
+    )
+
+
 def index_streets(organization_id: UUID, addresses: Sequence[Address]) -> list[int]:
     """Return the section id of each address, after adding the missing sections and terms.
 
     The caller must hold `identity.lock_addresses`.
     """
-    keys = [_build_section_key(address) for address in addresses]
-    section_ids = _load_section_ids(organization_id, {key.street_key for key in keys})
+    keys = [
+        _build_section_key(street, get_cell(lat, lng), postcode, city)
+        for street, _, postcode, city, lat, lng in addresses
+    ]
+    street_keys = {key.street_key for key in keys}
+    section_ids = _load_section_ids(organization_id, street_keys)
     new_sections: dict[SectionKey, Address] = {}
     for key, address in zip(keys, addresses, strict=True):
         if key not in section_ids:
             new_sections.setdefault(key, address)
     if new_sections:
-        owner = str(organization_id)
-        terms = _list_new_terms(list(section_ids), new_sections)
-        copy_rows(StreetTerm, ("organization_id", "term", "street"), ((owner, *t) for t in terms))
-        rows = [
-            {"organization_id": organization_id, "lat": address.lat, "lng": address.lng}
-            | key._asdict()
-            for key, address in new_sections.items()
-        ]
-        statement = insert(StreetSection).returning(StreetSection.id, *_KEY_COLUMNS)
-        for section_id, *key_values in db.session.connection().execute(statement, rows):
-            section_ids[SectionKey(*key_values)] = section_id
+        _insert_sections(organization_id, list(section_ids), new_sections)
+        section_ids = _load_section_ids(organization_id, street_keys)
     return [section_ids[key] for key in keys]

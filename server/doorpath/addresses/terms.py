@@ -21,17 +21,16 @@ MIN_TYPO_LENGTH = 4
 MAX_TERM_LENGTH = 30
 
 
-def get_cell(position: Position | None) -> str:
-    if position is None:
+def get_cell(lat: float | None, lng: float | None) -> str:
+    if lat is None or lng is None:
         return ""
-    row = math.floor(position.lat * CELLS_PER_DEGREE)
-    return f"{row},{math.floor(position.lng * CELLS_PER_DEGREE)}"
+    return f"{math.floor(lat * CELLS_PER_DEGREE)},{math.floor(lng * CELLS_PER_DEGREE)}"
 
 
 def list_nearest_cells(position: Position) -> list[str]:
     offsets = (-0.5 / CELLS_PER_DEGREE, 0.5 / CELLS_PER_DEGREE)
     return [
-        get_cell(Position(position.lat + lat_offset, position.lng + lng_offset))
+        get_cell(position.lat + lat_offset, position.lng + lng_offset)
         for lat_offset in offsets
         for lng_offset in offsets
     ]

@@ -55,6 +55,11 @@ class Building(Base):
         CheckConstraint("abs(lat) <= 90 AND abs(lng) <= 180", name="coordinates"),
         CheckConstraint("status = 'draft' OR lat IS NOT NULL", name="available_has_coordinates"),
         CheckConstraint("version >= 0", name="version"),
+        ForeignKeyConstraint(
+            ["street_section_id", "organization_id"],
+            ["street_sections.id", "street_sections.organization_id"],
+            ondelete="CASCADE",
+        ),
         Index(None, "street_section_id", "number_key"),
         Index(
             "ix_buildings_available",
@@ -67,9 +72,7 @@ class Building(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[UUID] = mapped_column(
-        ForeignKey("organizations.id", ondelete="CASCADE"), index=True
-    )
+    organization_id: Mapped[UUID] = mapped_column(index=True)
     formatted_address: Mapped[str]
     street: Mapped[str]
     house_number: Mapped[str]
@@ -77,7 +80,7 @@ class Building(Base):
     city: Mapped[str] = mapped_column(default="")
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    street_section_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("street_sections.id"))
+    street_section_id: Mapped[int] = mapped_column(BigInteger)
     number_key: Mapped[Key]
     geocoder_id: Mapped[Key | None] = mapped_column(comment="The id in the imported file.")
     status: Mapped[BuildingStatus] = mapped_column(default=BuildingStatus.DRAFT)

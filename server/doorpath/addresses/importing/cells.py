@@ -83,7 +83,6 @@ def check_street(street: str, field: str) -> str:
     return street
 
 
-@lru_cache(maxsize=CACHE_SIZE)
 def read_house_number(number: str, suffix: str, field: str) -> str:
     """Return the house number with its suffix and without a unit."""
     if _DATE_PATTERN.fullmatch(number):

@@ -71,4 +71,5 @@ def read_rows(path: Path, encoding: str, names: list[str]) -> Iterator[list[obje
             yield RowError("the geometry has no valid coordinates")
             continue
         properties = _get_properties(feature)
-        yield [*centre, *(properties.get(name) for name in names[len(GEOMETRY_COLUMNS) :])]
+        values = (properties.get(name) for name in names[len(GEOMETRY_COLUMNS) :])
+        yield [*centre, *(None if isinstance(value, list | dict) else value for value in values)]

@@ -7,7 +7,12 @@ from uuid import UUID
 
 from doorpath.addresses.address import Address, localities_agree, measure_distance
 from doorpath.addresses.identity import is_same_address, select_same_address
-from doorpath.addresses.importing.records import Record, load_source_records, load_street_records
+from doorpath.addresses.importing.records import (
+    Record,
+    has_buildings,
+    load_source_records,
+    load_street_records,
+)
 from doorpath.addresses.importing.rows import SourceRow
 
 # A source id proves little alone, because unrelated files number their rows 1, 2, 3. It gives a
@@ -70,6 +75,8 @@ class Planner:
     def __init__(self, organization_id: UUID, rows_by_street: Mapping[str, list[SourceRow]]):
         self.organization_id = organization_id
         self.rows_by_street = rows_by_street
+        self.has_stored_buildings = has_buildings(organization_id)
+        self.revisions: dict[UUID, ImportedBuilding] = {}
 
     def plan_streets(self, street_keys: list[str]) -> Plan:
         plan = Plan()
@@ -94,14 +101,18 @@ class Planner:
         return plan
 
     def _plan_unmatched(self, plan: Plan, buildings: list[ImportedBuilding]) -> None:
+        if not self.has_stored_buildings:
+            plan.new_buildings += buildings
+            return
         source_ids = [source_id for building in buildings for source_id in building.source_ids]
         records_by_id = load_source_records(self.organization_id, source_ids)
         for building in buildings:
             record = self._find_revised_record(building, records_by_id) if records_by_id else None
-            if record is None:
-                plan.new_buildings.append(building)
-            else:
+            # Of two addresses that revise one building, the second is a new building.
+            if record and self.revisions.setdefault(record.building_id, building) is building:
                 _plan_match(plan, building, record)
+            else:
+                plan.new_buildings.append(building)
 
     def _find_revised_record(
         self, building: ImportedBuilding, records_by_id: dict[str, list[Record]]

@@ -1,16 +1,14 @@
 """Loads the stored buildings that imported rows can be."""
 
 from collections import defaultdict
-from collections.abc import Iterable
 from dataclasses import dataclass, field
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, any_, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, func, select
 
 from doorpath.addresses.address import Address
 from doorpath.addresses.models import FormerAddress, SourceIdAlias, StreetSection
+from doorpath.addresses.sql import is_any_of
 from doorpath.buildings.models import Building, BuildingStatus
 from doorpath.database import db
 
@@ -26,14 +24,6 @@ class Record:
     source_id: str | None = None
     source_id_aliases: list[str] = field(default_factory=list)
     is_former: bool = False
-
-
-def _is_any(column: SQLColumnExpression[Any], values: Iterable[str]) -> ColumnElement[bool]:
-    return column == any_(literal(list(values), ARRAY(Text)))
-
-
-def _is_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def _load_records(
@@ -76,21 +66,26 @@ def load_street_records(
     records = defaultdict(list)
     for record in _load_records(
         organization_id,
-        _is_any(StreetSection.street_key, street_keys),
-        _is_any(FormerAddress.street_key, street_keys),
+        is_any_of(StreetSection.street_key, street_keys),
+        is_any_of(FormerAddress.street_key, street_keys),
     ):
         records[record.address.street_key, record.address.number_key].append(record)
     return records
 
 
+def has_buildings(organization_id: UUID) -> bool:
+    query = select(Building.id).where(Building.organization_id == organization_id).limit(1)
+    return db.session.scalar(query) is not None
+
+
 def load_source_records(organization_id: UUID, source_ids: list[str]) -> dict[str, list[Record]]:
     """Return, by source id, the present and former addresses of the buildings that have it."""
     own_ids = select(Building.geocoder_id, Building.id).where(
-        Building.organization_id == organization_id, _is_any(Building.geocoder_id, source_ids)
+        Building.organization_id == organization_id, is_any_of(Building.geocoder_id, source_ids)
     )
     aliases = select(SourceIdAlias.source_id, SourceIdAlias.building_id).where(
         SourceIdAlias.organization_id == organization_id,
-        _is_any(SourceIdAlias.source_id, source_ids),
+        is_any_of(SourceIdAlias.source_id, source_ids),
     )
     ids_by_building = defaultdict(list)
     for source_id, building_id in db.session.execute(own_ids.union_all(aliases)):
@@ -98,8 +93,8 @@ def load_source_records(organization_id: UUID, source_ids: list[str]) -> dict[st
     records = defaultdict(list)
     for record in _load_records(
         organization_id,
-        _is_any_id(Building.id, ids_by_building),
-        _is_any_id(FormerAddress.building_id, ids_by_building),
+        is_any_of(Building.id, ids_by_building),
+        is_any_of(FormerAddress.building_id, ids_by_building),
     ):
         for source_id in ids_by_building[record.building_id]:
             records[source_id].append(record)

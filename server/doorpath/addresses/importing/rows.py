@@ -1,7 +1,8 @@
 """Turns the rows of a table into addresses, and collects them by street."""
 
 from collections import defaultdict
-from collections.abc import Callable
+from collections.abc import Callable, Hashable
+from functools import lru_cache
 from operator import itemgetter
 from pathlib import Path
 from typing import NamedTuple
@@ -18,6 +19,7 @@ from doorpath.addresses.importing.cells import (
 from doorpath.addresses.importing.columns import HEADER_NAMES, ColumnOverrides
 from doorpath.addresses.importing.errors import ImportFileError, RowError
 from doorpath.addresses.importing.tables import Cells, Table, check_row_count, read_tables
+from doorpath.addresses.normalization import CACHE_SIZE
 from doorpath.addresses.parser import parse_address
 from doorpath.addresses.parts import extract_parts
 from doorpath.organizations.models import Organization
@@ -53,9 +55,20 @@ def _read_position(lat_cell: object, lng_cell: object) -> tuple[float, float] | 
 def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRow]:
     indexes, width = table.header.indexes, len(table.header.names)
     has_components = "street" in indexes
+    number_field = "number" if "number" in indexes else "address"
     # An absent field reads the padding after the last column.
     select_cells = itemgetter(*(indexes.get(field, width) for field in HEADER_NAMES))
     padding = [""] * (width + 1)
+
+    @lru_cache(maxsize=CACHE_SIZE)
+    def read_number(number: Hashable, suffix: Hashable) -> str:
+        texts = read_text(number, "number"), read_text(suffix, "suffix")
+        return read_house_number(*texts, number_field)
+
+    @lru_cache(maxsize=CACHE_SIZE)
+    def read_street(street: Hashable, postcode: Hashable, city: Hashable) -> tuple[str, str, str]:
+        name = check_street(read_text(street, "street"), "street" if has_components else "address")
+        return name, read_postcode(postcode, country), read_text(city, "city")
 
     def read_row(cells: Cells) -> SourceRow:
         if len(cells) > width and not _is_blank(cells[width:]):
@@ -63,19 +76,13 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRo
         street, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
             [*cells, *padding]
         )
-        number = read_text(number, "number")
-        postcode, city = read_postcode(postcode, country), read_text(city, "city")
-        if has_components:
-            street = check_street(read_text(street, "street"), "street")
-        else:
-            text = read_text(text, "address")
-            parts = extract_parts(parse_address(text, country))
-            street = check_street(parts.street, "address")
-            number = parts.house_number or number
+        if not has_components:
+            parts = extract_parts(parse_address(read_text(text, "address"), country))
+            street, number = parts.street, number or parts.house_number
             postcode, city = postcode or parts.postcode, city or parts.city
-        number_field = "number" if "number" in indexes else "address"
-        number = read_house_number(number, read_text(suffix, "suffix"), number_field)
-        address = Address(street, number, postcode, city, *_read_position(lat, lng))
+        street, postcode, city = read_street(street, postcode, city)
+        lat, lng = _read_position(lat, lng)
+        address = Address(street, read_number(number, suffix), postcode, city, lat, lng)
         return SourceRow(address, read_source_id(source_id))
 
     return read_row

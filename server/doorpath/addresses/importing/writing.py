@@ -1,9 +1,12 @@
 """Writes import plans, one batch of streets per transaction."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator, Mapping
+from concurrent.futures import ThreadPoolExecutor
+from typing import NamedTuple, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import text, update
+from flask import current_app
+from sqlalchemy import func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.addresses.address import Address, format_address
@@ -15,7 +18,7 @@ from doorpath.addresses.identity import (
 )
 from doorpath.addresses.importing.planning import ImportedBuilding, Plan, Planner, Update
 from doorpath.addresses.importing.rows import SourceRow
-from doorpath.addresses.models import SourceIdAlias, StreetSection, StreetTerm
+from doorpath.addresses.models import SourceIdAlias
 from doorpath.addresses.sql import copy_rows
 from doorpath.addresses.street_index import index_streets
 from doorpath.buildings.models import Building, BuildingStatus
@@ -23,6 +26,7 @@ from doorpath.database import db, disable_statement_timeout
 from doorpath.organizations.models import Organization
 
 BATCH_ROW_COUNT = 10_000
+CONNECTION_COUNT = 4
 
 _COPIED_COLUMNS = (
     "id",
@@ -37,19 +41,43 @@ _COPIED_COLUMNS = (
 )
 
 
-def _split_batches(
-    rows_by_street: Mapping[str, list[SourceRow]],
-) -> Iterator[tuple[list[str], int]]:
-    """Yield street keys with their row count. All rows of a street are in one batch."""
+Item = TypeVar("Item")
+Result = TypeVar("Result")
+
+
+class Batch(NamedTuple):
+    street_keys: list[str]
+    row_count: int
+
+
+def _split_batches(rows_by_street: Mapping[str, list[SourceRow]]) -> Iterator[Batch]:
+    """All rows of a street are in one batch."""
     street_keys, row_count = [], 0
     for street_key in sorted(rows_by_street):
         street_keys.append(street_key)
         row_count += len(rows_by_street[street_key])
         if row_count >= BATCH_ROW_COUNT:
-            yield street_keys, row_count
+            yield Batch(street_keys, row_count)
             street_keys, row_count = [], 0
     if street_keys:
-        yield street_keys, row_count
+        yield Batch(street_keys, row_count)
+
+
+def _map_in_transactions(
+    function: Callable[[Item], Result], items: Iterable[Item]
+) -> Iterator[Result]:
+    """Call `function` on several connections, so that PostgreSQL writes while Python prepares."""
+    create_app_context = current_app.app_context
+
+    def run_transaction(item: Item) -> Result:
+        with create_app_context():
+            disable_statement_timeout()
+            result = function(item)
+            db.session.commit()
+            return result
+
+    with ThreadPoolExecutor(CONNECTION_COUNT) as executor:
+        yield from executor.map(run_transaction, items)
 
 
 def _insert_buildings(
@@ -58,17 +86,21 @@ def _insert_buildings(
     """Insert `buildings` as drafts and return the aliases of those with several source ids."""
     section_ids = index_streets(organization.id, [building.address for building in buildings])
     organization_id, country = str(organization.id), organization.country
+    status = BuildingStatus.DRAFT.value
     aliases: set[tuple[UUID, str]] = set()
 
     def generate_rows() -> Iterator[tuple[object, ...]]:
         for building, section_id in zip(buildings, section_ids, strict=True):
             building_id, address = uuid4(), building.address
-            own_id, *other_ids = building.source_ids or [None]
-            aliases.update((building_id, other) for other in other_ids if other and other != own_id)
+            own_id = building.source_ids[0] if building.source_ids else None
+            if len(building.source_ids) > 1:
+                aliases.update(
+                    (building_id, item) for item in building.source_ids if item != own_id
+                )
             yield (
                 building_id,
                 organization_id,
-                BuildingStatus.DRAFT.value,
+                status,
                 0,
                 own_id,
                 section_id,
@@ -111,26 +143,32 @@ def _apply_plan(organization: Organization, plan: Plan) -> None:
 def import_rows(
     organization: Organization, rows_by_street: Mapping[str, list[SourceRow]], dry_run: bool
 ) -> Iterator[tuple[Plan, int]]:
-    """Commit batch after batch, and yield each one's plan and row count.
+    """Commit each batch in its own transaction, and yield its plan and row count.
 
     Short transactions let approvals run during an import, and make an interrupted import safe to
-    run again.
+    run again. A second import into the organization waits for the first.
     """
+    disable_statement_timeout()
+    import_lock_id = func.hashtextextended(f"import:{organization.id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(import_lock_id)))
     planner = Planner(organization.id, rows_by_street)
-    for street_keys, row_count in _split_batches(rows_by_street):
-        disable_statement_timeout()
-        if not dry_run:
-            lock_addresses(organization.id)
-        plan = planner.plan_streets(street_keys)
+
+    def import_batch(batch: Batch) -> tuple[Plan, int]:
+        lock_addresses(organization.id, shared=True)
+        plan = planner.plan_streets(batch.street_keys)
         if not dry_run:
             _apply_plan(organization, plan)
-        db.session.commit()
-        yield plan, row_count
+        return plan, batch.row_count
+
+    yield from _map_in_transactions(import_batch, _split_batches(rows_by_street))
+    db.session.commit()
 
 
 def refresh_statistics() -> None:
-    """Update the planner's statistics now, so that the first searches need not wait for it."""
-    disable_statement_timeout()
-    for model in (Building, StreetSection, StreetTerm):
-        db.session.execute(text(f"ANALYZE {model.__tablename__}"))
-    db.session.commit()
+    """Analyze the columns that search filters on, without waiting for autovacuum."""
+    statements = (
+        text("ANALYZE buildings (organization_id, street_section_id, number_key, status)"),
+        text("ANALYZE street_sections (organization_id, street_key, postcode_key, city_key)"),
+        text("ANALYZE street_terms (organization_id)"),
+    )
+    list(_map_in_transactions(db.session.execute, statements))
