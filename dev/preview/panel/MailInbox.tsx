@@ -9,7 +9,7 @@ export function MailInbox() {
     queryFn: () => requestDevApi<{messages: MailMessage[]}>('mail'),
     refetchInterval: 1500,
   });
-  const messages = data?.messages.slice(0, 4) ?? [];
+  const messages = data?.messages.slice(0, 3) ?? [];
 
   return (
     <section>

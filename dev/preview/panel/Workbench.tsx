@@ -33,10 +33,10 @@ export function Workbench() {
         </header>
         {device && (
           <div className="cards">
+            <MailInbox />
             <TestLogins
               onSignIn={({token}) => launchApp({sessionToken: token})}
             />
-            <MailInbox />
             <DeviceControls device={device} restartApp={() => launchApp()} />
             <ShareControls device={device} />
           </div>
