@@ -18,6 +18,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
+import {usePendingReviewCount} from '@/entities/contribution/api/contributionQueries';
 import {useHasRole, useMember} from '@/entities/session/model/useSession';
 import {OrganizationLogo} from '@/entities/session/ui/OrganizationLogo';
 import {SignOutSheet} from '@/entities/session/ui/SignOutSheet';
@@ -35,6 +36,7 @@ export function DrawerContent({
   const {user, organization, role} = useMember();
   const isContributor = useHasRole('contributor');
   const isAdmin = useHasRole('admin');
+  const pendingReviewCount = usePendingReviewCount();
   const isOpen = useDrawerStatus() === 'open';
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
@@ -110,6 +112,7 @@ export function DrawerContent({
                 'ReviewQueue',
                 ClipboardCheck,
                 t('drawer.reviewQueue'),
+                pendingReviewCount,
               )}
           </Section>
         )}

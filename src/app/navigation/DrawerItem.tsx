@@ -27,7 +27,7 @@ export function DrawerItem({
     <Pressable
       role="button"
       aria-label={count > 0 ? t('drawer.pendingCount', {label, count}) : label}
-      accessibilityState={{selected: isSelected}}
+      accessibilityHint={isSelected ? t('drawer.current') : undefined}
       onPress={() => onPress()}
       className={cn(
         'min-h-[60px] flex-row items-center gap-3.5 rounded-2xl border px-5 py-2 active:opacity-70',

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useHasRole} from '@/entities/session/model/useSession';
+import {useReturnFromDrive} from '@/features/address-detail/model/useReturnFromDrive';
 import {AddressDetailScreen} from '@/features/address-detail/ui/AddressDetailScreen';
 import {ContributionEditorScreen} from '@/features/contribution-editor/ui/ContributionEditorScreen';
 import {GuidanceScreen} from '@/features/guidance/ui/GuidanceScreen';
@@ -25,6 +26,7 @@ export function MemberNavigator(): ReactElement {
   const isContributor = useHasRole('contributor');
   const isAdmin = useHasRole('admin');
   const isMotionReduced = useReducedMotion();
+  useReturnFromDrive();
   useOpenPendingShare();
 
   return (

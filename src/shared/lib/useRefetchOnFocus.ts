@@ -1,16 +1,17 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 
-/** Calls `refetch` when the user returns to the screen. `refetch` must be stable. */
+/** Calls `refetch` when the user returns to the screen. */
 export function useRefetchOnFocus(refetch: () => unknown): void {
-  const wasFocusedBefore = useRef(false);
+  const navigation = useNavigation();
+  const handleReturn = useEffectEvent(refetch);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (wasFocusedBefore.current) {
-        refetch();
-      }
-      wasFocusedBefore.current = true;
-    }, [refetch]),
-  );
+  useEffect(() => {
+    let hasLeft = false;
+    const unsubscribers = [
+      navigation.addListener('blur', () => (hasLeft = true)),
+      navigation.addListener('focus', () => hasLeft && handleReturn()),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [navigation]);
 }

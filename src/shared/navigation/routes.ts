@@ -44,6 +44,9 @@ export type RootStackParams = {
   AddressDetail: {
     address: AddressReference;
     stop?: StopReference;
+    doorId?: string | null;
+    /** Shows "Continue to door". */
+    isBackFromDrive?: boolean;
   };
   Guidance: {
     /** The building whose directions are shown. */

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 
 import {hasErrorCode} from '@/shared/api/ApiError';
 import {useApi} from '@/shared/api/client';
+import {limits} from '@/shared/api/generated/limits';
 import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
 import {useLastPositionGetter} from '@/shared/lib/useDevicePosition';
 import {useIsOnline} from '@/shared/lib/useIsOnline';
@@ -15,8 +16,8 @@ import {
 import type {SearchResult} from '../model/types';
 import {buildingKeys} from './buildingKeys';
 
-export const MIN_QUERY_LENGTH = 3;
-export const MAX_QUERY_LENGTH = 200;
+export const MIN_QUERY_LENGTH = limits.searchBuildings.q.minLength;
+export const MAX_QUERY_LENGTH = limits.searchBuildings.q.maxLength;
 
 const DEBOUNCE_MS = 300;
 const TIMEOUT_MS = 4000;
@@ -29,7 +30,6 @@ export interface AddressSearch {
   /** True when only the buildings on the phone were searched. */
   isOffline: boolean;
   error: unknown;
-  /** Stable between renders while the status stays idle or not idle. */
   refetch: () => void;
 }
 

@@ -12,7 +12,7 @@ import {View} from 'react-native';
 import type {MapPadding} from '../../adapters/types';
 import {sheetProps} from '../sheetParts';
 
-const MARKER_MARGIN = 40;
+const MARKER_MARGIN = 4;
 const COLLAPSED_HEIGHT = 112;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
@@ -20,6 +20,7 @@ const EXPANDED_INDEX = 2;
 interface MapWithSheetProps {
   /** Part of the height that the sheet covers at rest, from 0 to 1. */
   sheetFraction: number;
+  minSheetHeight: number;
   /** Height of what floats at the top of the map. The sheet stops below it. */
   topInset?: number;
   isExpanded?: boolean;
@@ -32,6 +33,7 @@ interface MapWithSheetProps {
 /** A map under a sheet that can be collapsed, rested or expanded. */
 export function MapWithSheet({
   sheetFraction,
+  minSheetHeight,
   topInset = 0,
   isExpanded = false,
   renderMap,
@@ -40,7 +42,7 @@ export function MapWithSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [height, setHeight] = useState(0);
   const restingHeight = Math.max(
-    COLLAPSED_HEIGHT + 1,
+    minSheetHeight,
     Math.round(height * sheetFraction),
   );
   const expandedHeight = Math.max(restingHeight + 1, height - topInset);

@@ -1,0 +1,67 @@
+import {useMemo} from 'react';
+
+import {
+  useBuilding,
+  useResolvedAddresses,
+} from '@/entities/building/api/buildingQueries';
+import type {Building} from '@/entities/building/model/types';
+import {useRefetchOnFocus} from '@/shared/lib/useRefetchOnFocus';
+import type {AddressReference} from '@/shared/navigation/routes';
+
+export interface AddressData {
+  /** The opened address, brought up to date by whatever has loaded. */
+  address: AddressReference;
+  /** The building whose directions apply: the address's own, or its neighbour. */
+  source: Building | undefined;
+  sourceError: unknown;
+  refetchSource: () => void;
+}
+
+export function useAddressData(opened: AddressReference): AddressData {
+  // An address without a record gains one when a contribution is approved.
+  const match = useResolvedAddresses(
+    opened.buildingId ? [] : [opened.formattedAddress],
+  ).data?.[0]?.result;
+  const known = match?.buildingId ? match : opened;
+  const ownQuery = useBuilding(known.buildingId);
+  const own = ownQuery.data;
+  const {directionsBuildingId, formattedAddress, lat, lng} = own ?? known;
+  const sourceQuery = useBuilding(directionsBuildingId);
+  const {availability} = sourceQuery.data ?? own ?? known;
+  const {buildingId} = known;
+  const unitNumber = opened.unitNumber ?? known.unitNumber;
+
+  useRefetchOnFocus(() => {
+    if (buildingId && ownQuery.isStale) {
+      ownQuery.refetch();
+    }
+  });
+
+  const address = useMemo(
+    () => ({
+      buildingId,
+      directionsBuildingId,
+      formattedAddress,
+      lat,
+      lng,
+      unitNumber,
+      availability,
+    }),
+    [
+      buildingId,
+      directionsBuildingId,
+      formattedAddress,
+      lat,
+      lng,
+      unitNumber,
+      availability,
+    ],
+  );
+
+  return {
+    address,
+    source: sourceQuery.data,
+    sourceError: sourceQuery.error,
+    refetchSource: () => sourceQuery.refetch(),
+  };
+}

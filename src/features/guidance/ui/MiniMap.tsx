@@ -1,0 +1,42 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import type {Marker} from '@/entities/building/model/types';
+import {createMapMarkers} from '@/entities/building/ui/createMapMarkers';
+import {MapPanel} from '@/shared/ui/map/MapPanel';
+
+const ZOOM = 18.6;
+const PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface MiniMapProps {
+  markers: Marker[];
+  currentMarker: Marker;
+}
+
+export function MiniMap({markers, currentMarker}: MiniMapProps): ReactElement {
+  const {t} = useTranslation('guidance');
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const {id, lat, lng} = currentMarker;
+  const camera = useMemo(
+    () => ({points: [{lat, lng}], maxZoom: ZOOM}),
+    [lat, lng],
+  );
+
+  return (
+    <View
+      className="mx-4 mb-3 overflow-hidden rounded-lg"
+      style={{height: isShortScreen ? 68 : 124}}>
+      <MapPanel
+        isSatellite
+        isInteractive={false}
+        label={t('mapLabel')}
+        camera={camera}
+        padding={PADDING}
+        markers={createMapMarkers(markers, id)}
+      />
+    </View>
+  );
+}
