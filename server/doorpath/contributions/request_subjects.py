@@ -45,5 +45,7 @@ def _resolve_text(member: Member, text: str) -> Building | TypedAddress:
     if resolved.result.building_id:
         return get_building(member.organization_id, resolved.result.building_id)
     parts = resolved.parts
-    address = Address(parts.street or text, parts.house_number or "", parts.postcode, parts.city)
+    address = Address(
+        parts.street or text, parts.house_number or "", parts.postcode or "", parts.city or ""
+    )
     return TypedAddress(text, address)

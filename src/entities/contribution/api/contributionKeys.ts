@@ -1,0 +1,16 @@
+import type {QueryKey} from '@tanstack/react-query';
+
+import type {ContributionScope} from '../model/types';
+
+export const contributionKeys = {
+  all: ['contribution'],
+  lists: ['contribution', 'list'],
+  list: (scope: ContributionScope): QueryKey => ['contribution', 'list', scope],
+  detail: (id: string | null): QueryKey => ['contribution', 'detail', id],
+  requestedAddresses: ['contribution', 'requested-addresses'],
+  requestStatus: (addressText: string | null): QueryKey => [
+    'contribution',
+    'request-status',
+    addressText,
+  ],
+};

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+
+import {useBuilding} from '@/entities/building/api/buildingQueries';
+import type {AddressReference} from '@/shared/navigation/routes';
+import {useToast} from '@/shared/ui/Toast';
+
+import {useRequestStatus} from '../api/contributionQueries';
+import {useQueuedSubmissions} from './useQueuedSubmission';
+import {useSubmitContribution} from './useSubmitContribution';
+
+export type RequestSubject = Pick<
+  AddressReference,
+  'buildingId' | 'formattedAddress'
+>;
+
+interface DataRequest {
+  status: 'none' | 'queued' | 'requested';
+  requestData: () => void;
+}
+
+export function useDataRequest({
+  buildingId,
+  formattedAddress,
+}: RequestSubject): DataRequest {
+  const {t} = useTranslation();
+  const {showToast} = useToast();
+  const submit = useSubmitContribution();
+  const addressText = buildingId ? null : formattedAddress;
+  const building = useBuilding(buildingId).data;
+  const typedAddress = useRequestStatus(addressText).data;
+  const isQueued = useQueuedSubmissions().some(
+    ({payload: {submission}, refusal}) =>
+      !refusal &&
+      submission.type === 'request' &&
+      (buildingId
+        ? submission.buildingId === buildingId
+        : submission.addressText === addressText),
+  );
+
+  function requestData(): void {
+    try {
+      submit({
+        submission: {
+          id: createUuid(),
+          type: 'request',
+          buildingId,
+          addressText,
+        },
+        formattedAddress,
+      });
+    } catch {
+      showToast({message: t('errors.storageFull')});
+    }
+  }
+
+  if ((building ?? typedAddress)?.isRequested) {
+    return {status: 'requested', requestData};
+  }
+  return {status: isQueued ? 'queued' : 'none', requestData};
+}
