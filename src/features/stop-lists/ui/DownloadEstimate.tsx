@@ -1,0 +1,143 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Download from 'lucide-react-native/icons/download';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/ui/Button';
+import {Text} from '@/components/ui/Text';
+import {useUnlockQuota} from '@/entities/building/api/buildingQueries';
+import {splitAddress} from '@/entities/building/model/splitAddress';
+import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
+import {useStopListQuery} from '@/entities/stop-list/api/stopListQueries';
+import type {StopList} from '@/entities/stop-list/model/types';
+import {getErrorMessage} from '@/shared/api/ApiError';
+import {ListRow, SwitchRow} from '@/shared/ui/ListRow';
+import {Notice} from '@/shared/ui/Notice';
+import {RowGroup} from '@/shared/ui/Section';
+
+import {planDownload, type PlannedBuilding} from '../model/planDownload';
+
+interface DownloadEstimateProps {
+  list: StopList;
+  onStart: (buildings: PlannedBuilding[]) => void;
+  onDone: () => void;
+}
+
+/** Mounting refetches the list and the quota, so the stated cost is current. */
+export function DownloadEstimate({
+  list,
+  onStart,
+  onDone,
+}: DownloadEstimateProps): ReactElement {
+  const {t} = useTranslation(['stopLists', 'common']);
+  const listQuery = useStopListQuery(list.id);
+  const quotaQuery = useUnlockQuota();
+  const offlineIds = useOfflineBuildingIds();
+  const [includesNeighbours, setIncludesNeighbours] = useState(false);
+  const {buildings, unlockCount, savedCount, noDataCount, neighbourStops} =
+    planDownload(list.stops ?? [], offlineIds, includesNeighbours);
+  const error = quotaQuery.error ?? listQuery.error;
+  const remaining = quotaQuery.data?.remaining;
+  const shortfall = unlockCount - (remaining ?? unlockCount);
+
+  if (buildings.length + neighbourStops.length === 0) {
+    return (
+      <>
+        {savedCount > 0 ? (
+          <Notice
+            tone="success"
+            icon={CloudCheck}
+            message={t('download.allSaved')}
+          />
+        ) : (
+          <Notice message={t('download.nothing')} />
+        )}
+        <Button label={t('common:actions.done')} onPress={onDone} />
+      </>
+    );
+  }
+
+  function describeQuota(): string | null {
+    if (remaining === undefined) {
+      return null;
+    }
+    return remaining === null
+      ? t('download.unlimited')
+      : t('download.remaining', {count: remaining});
+  }
+
+  function refetch(): void {
+    quotaQuery.refetch();
+    if (listQuery.isEnabled) {
+      listQuery.refetch();
+    }
+  }
+
+  return (
+    <>
+      <Text className="-mt-2 text-muted">{t('download.intro')}</Text>
+      <RowGroup>
+        <ListRow
+          icon={Download}
+          tone="brand"
+          title={t('download.buildingCount', {count: buildings.length})}
+          subtitle={
+            savedCount > 0
+              ? t('download.savedCount', {count: savedCount})
+              : null
+          }
+        />
+        <ListRow
+          icon={LockOpen}
+          tone="info"
+          title={t('download.cost', {count: unlockCount})}
+          subtitle={describeQuota()}
+        />
+        {noDataCount > 0 && (
+          <ListRow
+            icon={CircleDashed}
+            title={t('download.noDataCount', {count: noDataCount})}
+            subtitle={t('download.noDataHint')}
+          />
+        )}
+        {neighbourStops.length > 0 && (
+          <SwitchRow
+            title={t('download.neighbours')}
+            subtitle={neighbourStops
+              .map(({stop}) =>
+                t('download.neighbourStop', {
+                  address: splitAddress(stop.formattedAddress).title,
+                  neighbour: splitAddress(stop.directionsAddress ?? '').title,
+                }),
+              )
+              .join('\n')}
+            value={includesNeighbours}
+            onChange={setIncludesNeighbours}
+          />
+        )}
+      </RowGroup>
+      {shortfall > 0 && (
+        <Notice
+          tone="warning"
+          message={t('download.shortfall', {count: shortfall})}
+        />
+      )}
+      {error && (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(error)}
+          action={{label: t('common:actions.retry'), onPress: refetch}}
+        />
+      )}
+      <Button
+        icon={Download}
+        label={t('download.start')}
+        isLoading={listQuery.isFetching || quotaQuery.isFetching}
+        isDisabled={buildings.length === 0 || error !== null}
+        onPress={() => onStart(buildings)}
+      />
+    </>
+  );
+}
