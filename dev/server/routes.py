@@ -4,15 +4,14 @@ from functools import cache
 from typing import cast
 from uuid import UUID
 
-from flask import Blueprint, Response, current_app, json, request
-from pydantic import ValidationError
+from flask import Response, current_app, json, request
+from flask_openapi import APIBlueprint
 
 from doorpath.auth import schemas as auth_schemas
 from doorpath.auth.models import User
 from doorpath.auth.service import sign_in
 from doorpath.auth.users import get_or_create_user
 from doorpath.database import db
-from doorpath.errors import render_validation_error
 from doorpath.organizations.schemas import Organization
 from doorpath.routing import Access, requires
 from doorpath.schemas import ResponseModel
@@ -24,8 +23,7 @@ from .district.generate import generate_geojson
 from .google_sign_in import GOOGLE_ID_TOKEN
 from .inbox import Inbox, MailMessage
 
-blueprint = Blueprint("development", __name__, url_prefix="/dev")
-blueprint.register_error_handler(ValidationError, render_validation_error)
+blueprint = APIBlueprint("development", __name__, url_prefix="/dev", doc_ui=False)
 
 
 class Login(ResponseModel):
@@ -79,9 +77,8 @@ def list_mail() -> MailList:
 
 @blueprint.post("/sessions")
 @requires(Access.PUBLIC)
-def create_session() -> auth_schemas.Session:
+def create_session(body: auth_schemas.CodeRequest) -> auth_schemas.Session:
     """Sign `email` in without a code."""
-    body = auth_schemas.CodeRequest.model_validate(request.get_json())
     session = _start_session(get_or_create_user(body.email))
     db.session.commit()
     return session
@@ -89,9 +86,9 @@ def create_session() -> auth_schemas.Session:
 
 @blueprint.post("/organizations")
 @requires(Access.PUBLIC)
-def create_organization() -> CreatedOrganization:
+def create_organization(body: OrganizationOptions) -> CreatedOrganization:
     """Create a copy of the demo organization, with a session for each role."""
-    team = create_test_organization(OrganizationOptions.model_validate(request.get_json()))
+    team = create_test_organization(body)
     result = CreatedOrganization(
         organization=Organization.model_validate(team.organization),
         users={

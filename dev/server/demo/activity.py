@@ -71,7 +71,7 @@ def _request_directions(team: Team, author: Member, address: str, note: str) -> 
 
 
 def add_contributions(team: Team, requester: Member) -> None:
-    """Add an approved and a rejected proposal, an approved request, and three pending ones."""
+    """Add an approved and a rejected proposal, an approved request, and four pending ones."""
 
     publish_directions(team, proposals.APPROVED_BUILDING)
     rejected = propose_directions(team, proposals.REJECTED_BUILDING)
@@ -88,6 +88,14 @@ def add_contributions(team: Team, requester: Member) -> None:
     request = _request_directions(
         team, requester, "Weaver Street 16", "Two entrances, and neither has names on the bells."
     )
-    ages_in_hours = [(rejected, 70), (accepted, 50), (edit, 26), (new_building, 5), (request, 1)]
+    report = _request_directions(team, requester, "Market Street 34", "The door code has changed.")
+    ages_in_hours = [
+        (rejected, 70),
+        (accepted, 50),
+        (edit, 26),
+        (new_building, 5),
+        (request, 2),
+        (report, 1),
+    ]
     for contribution, age_in_hours in ages_in_hours:
         contribution.created_at = get_current_time() - timedelta(hours=age_in_hours)

@@ -1,7 +1,70 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
 
+import {Card} from '@/components/ui/Card';
+import {FormTextField} from '@/shared/ui/FormTextField';
 import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+
+import {useBrandingForm} from '../model/useBrandingForm';
+import {BrandingPreview} from './BrandingPreview';
+import {ColorWheel} from './ColorWheel';
+import {LogoRow} from './LogoRow';
+import {SaveFooter} from './SaveFooter';
 
 export function BrandingScreen(): ReactElement {
-  return <Screen title="BrandingScreen">{null}</Screen>;
+  const {t} = useTranslation('organizationSettings');
+  const form = useBrandingForm();
+  const [isWheelDragging, setIsWheelDragging] = useState(false);
+
+  return (
+    <Screen
+      title={t('branding.title')}
+      layout="list"
+      footer={<SaveFooter form={form} isDisabled={form.isUploadingLogo} />}>
+      <ScrollView
+        scrollEnabled={!isWheelDragging}
+        keyboardShouldPersistTaps="handled">
+        <View className="gap-5 p-4">
+          <Section title={t('branding.preview')}>
+            <BrandingPreview branding={form.preview} />
+          </Section>
+          <Section title={t('branding.color')}>
+            <Card className="gap-3">
+              <FormTextField
+                control={form.control}
+                name="primaryColor"
+                label={t('branding.hexLabel')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+              />
+              <ColorWheel
+                color={form.preview.primaryColor}
+                onChange={form.setColor}
+                onDraggingChange={setIsWheelDragging}
+              />
+            </Card>
+          </Section>
+          <Section title={t('branding.identity')}>
+            <Card className="gap-4">
+              <LogoRow
+                hasLogo={form.preview.logoPhotoId !== null}
+                isUploading={form.isUploadingLogo}
+                error={form.logoError}
+                onPick={form.pickLogo}
+                onRemove={form.removeLogo}
+              />
+              <FormTextField
+                control={form.control}
+                name="name"
+                label={t('branding.name')}
+                autoCapitalize="words"
+              />
+            </Card>
+          </Section>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
 }
