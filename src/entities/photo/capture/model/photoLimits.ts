@@ -1,2 +1,4 @@
-export const MAX_PHOTO_BYTES = 3 * 1024 * 1024;
-export const MAX_PHOTO_SIDE_PIXELS = 1600;
+import {limits} from '@/shared/api/generated/limits';
+
+export const MAX_PHOTO_BYTES = limits.PhotoUpload.file.maxBytes;
+export const MAX_PHOTO_SIDE_PIXELS = limits.PhotoUpload.file.maxSidePixels;

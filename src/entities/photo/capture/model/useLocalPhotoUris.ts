@@ -9,11 +9,16 @@ function combineUris(
   results: UseQueryResult<UriEntry>[],
 ): Record<string, string> {
   return Object.fromEntries(
-    results.flatMap(({data}) => (data?.[1] ? [[data[0], data[1]]] : [])),
+    results.flatMap(({data}) =>
+      data && data[1] !== null ? [[data[0], data[1]]] : [],
+    ),
   );
 }
 
-/** URIs by photo id, for `LocalPhotoUrisContext`. */
+/**
+ * URIs by photo id, for `LocalPhotoUrisContext`. A URI is '' while it loads, so
+ * that the server is not asked for the photo, and absent when the file is gone.
+ */
 export function useLocalPhotoUris(
   photos: LocalPhoto[],
 ): Record<string, string> {
@@ -25,6 +30,7 @@ export function useLocalPhotoUris(
         photo.id,
         await localPhotos.getUri(photo),
       ],
+      placeholderData: (): UriEntry => [photo.id, ''],
     })),
     combine: combineUris,
   });

@@ -34,7 +34,7 @@ export function usePhotoUpload(photo: LocalPhoto): PhotoUpload {
       return true;
     },
     initialData: () => localPhotos.isUploaded(photo) || undefined,
-    staleTime: 'static',
+    staleTime: Infinity,
     retryOnMount: false,
   });
 
