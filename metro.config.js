@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
@@ -13,7 +15,16 @@ Object.assign(process.env, settings);
 
 const defaultConfig = getDefaultConfig(__dirname);
 
+// Metro would otherwise watch the server's virtual environment and test output.
+const blockedDirectories = ['.local', 'server', 'test-results'].map(name => {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/[^\w/]/g, '\\$&')}`);
+});
+
 const config = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [defaultConfig.resolver.blockList, blockedDirectories].flat(),
+  },
   // Cached transforms contain the inlined values.
   cacheVersion: JSON.stringify(settings),
   transformer: {

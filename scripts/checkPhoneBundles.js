@@ -93,7 +93,8 @@ function checkCodegen(platform, outputDirectory) {
 
 /** @param {string} sourceMapPath */
 function checkSources(sourceMapPath) {
-  const {sources} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const {sections} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const unexpectedSources = sources
     .filter(source => path.isAbsolute(source))
     .map(source => path.relative(ROOT_DIRECTORY, source).replaceAll('\\', '/'))
