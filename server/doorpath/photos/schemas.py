@@ -19,8 +19,8 @@ class PhotoSize(StrEnum):
 
 class PhotoUpload(QueryModel):
     file: FileStorage = Field(
-        description="A JPEG or PNG image.",
-        json_schema_extra={"x-maxBytes": MAX_PHOTO_BYTES, "x-maxSidePixels": MAX_SIDE_PIXELS},
+        description="A JPEG or PNG image. `maxLength` is in bytes.",
+        json_schema_extra={"maxLength": MAX_PHOTO_BYTES},
     )
     id: UUID = Field(
         default_factory=uuid4, description="Repeating an upload with its id stores nothing new."
@@ -42,5 +42,5 @@ class PhotoQuery(QueryModel):
 
 class Photo(ResponseModel):
     id: UUID
-    width: int
-    height: int
+    width: int = Field(le=MAX_SIDE_PIXELS)
+    height: int = Field(le=MAX_SIDE_PIXELS)
