@@ -21,7 +21,9 @@ const plugins = [transformWorklets(), inlineRequiredImages()];
 
 export default defineConfig({
   root: previewDirectory,
-  cacheDir: path.join(repositoryDirectory, 'node_modules/.vite'),
+  cacheDir:
+    process.env.PREVIEW_CACHE_DIRECTORY ??
+    path.join(repositoryDirectory, 'node_modules/.vite'),
   clearScreen: false,
   define,
   plugins,

@@ -45,6 +45,8 @@ export default async function startServers() {
     DATABASE_URL: getDatabaseUrl(runName),
     REDIS_KEY_PREFIX: runName,
     MEDIA_DIRECTORY: path.join(temporaryDirectory, 'media'),
+    // Vite allows one build and one preview per cache directory.
+    PREVIEW_CACHE_DIRECTORY: path.join(temporaryDirectory, 'vite'),
     API_PORT: apiPort,
     MAIL_PORT: mailPort,
   };
