@@ -26,8 +26,6 @@ const limitKeywords = [
   'maxItems',
   'minimum',
   'maximum',
-  'x-maxBytes',
-  'x-maxSidePixels',
 ];
 
 function exportDocument() {
@@ -66,8 +64,7 @@ function getPropertyLimits(property: Schema) {
   return Object.fromEntries(
     [property, ...(property.anyOf ?? [])]
       .flatMap(Object.entries)
-      .filter(([keyword]) => limitKeywords.includes(keyword))
-      .map(([keyword, value]) => [keyword.replace(/^x-/, ''), value]),
+      .filter(([keyword]) => limitKeywords.includes(keyword)),
   );
 }
 
