@@ -9,14 +9,17 @@ from tests.services import find_free_port
 
 
 class MailServer:
-    def __init__(self):
+    def __init__(self, **smtp_options):
         self.port = find_free_port()
         self.messages = []
         self.refusal_by_recipient = {}
+        self._smtp_options = smtp_options
         self._controller = None
 
     def start(self):
-        self._controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
+        self._controller = Controller(
+            self, hostname="127.0.0.1", port=self.port, ready_timeout=30, **self._smtp_options
+        )
         self._controller.start()
 
     def stop(self):

@@ -131,6 +131,7 @@ class HttpClient:
 
     def __init__(self, url, token=None, organization_id=None):
         self.url = url
+        self.socket_auth = {"token": token, "organizationId": str(organization_id)}
         self.headers = {}
         if token is not None:
             self.headers["Authorization"] = f"Bearer {token}"

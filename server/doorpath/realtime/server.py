@@ -11,9 +11,10 @@ from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy.exc import SQLAlchemyError
 
 from doorpath.auth.identity import load_identity
-from doorpath.config import REDIS_TIMEOUT_OPTIONS, Settings
+from doorpath.config import Settings
 from doorpath.errors import MembershipRemovedError, ServiceUnavailableError, UnauthorizedError
 from doorpath.realtime import rooms
+from doorpath.realtime.publisher import EventPublisher
 from doorpath.realtime.revocation import SocketGrant, find_revoked_sockets
 from doorpath.schemas import RequestModel
 
@@ -91,9 +92,7 @@ def authenticate_socket(auth: object = None) -> None:
 
 def init_realtime(app: Flask, settings: Settings) -> None:
     channel = f"{settings.redis_key_prefix}:events"
-    app.extensions["event_publisher"] = RedisManager(
-        settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUT_OPTIONS
-    )
+    app.extensions["event_publisher"] = EventPublisher(settings.redis_url, channel)
     app.extensions["socket_manager"] = SocketManager(app, settings.redis_url, channel)
     socketio = SocketIO(
         app,
