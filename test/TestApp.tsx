@@ -107,3 +107,10 @@ export async function openAddress(
   await advanceTime(400);
   await pressButton(resultName);
 }
+
+export async function signInByEmail(app: TestApp, email: string) {
+  await typeText('Email', email);
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+  await typeText('6-digit code', app.database.codesByEmail.get(email)!);
+}

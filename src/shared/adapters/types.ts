@@ -18,7 +18,7 @@ export interface MapMarker {
 }
 
 export interface MapCamera {
-  /** One point is centred at `maxZoom`; several are fitted into the view. */
+  /** One point is centred at `maxZoom`; several are fitted, with room for their markers. */
   points: Coordinates[];
   maxZoom: number;
 }
@@ -153,8 +153,7 @@ export interface TextRecognition {
 }
 
 export type SharedContent =
-  | {type: 'text'; text: string}
-  | {type: 'image'; uri: string};
+  {type: 'text'; text: string} | {type: 'image'; uri: string};
 
 export interface ShareReceiver {
   /** Delivers each share once, including the one that launched the app. */

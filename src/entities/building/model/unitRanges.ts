@@ -9,7 +9,11 @@ interface Unit {
 
 /** "B 12a" has the prefix "b", the number 12 and the suffix "a". */
 function parseUnit(text: string): Unit {
-  const compactText = text.toLowerCase().replace(/[\s#.-]/g, '');
+  // A separator between digits stays, because 2-1 is not 21.
+  const compactText = text
+    .toLowerCase()
+    .replace(/(\d)[\s.-]+(\d)/g, '$1/$2')
+    .replace(/[\s#.-]/g, '');
   const [, prefix = '', digits, suffix = ''] =
     /^(\D*)(\d+)?(.*)$/.exec(compactText) ?? [];
   return {prefix, number: digits === undefined ? null : Number(digits), suffix};
@@ -34,6 +38,7 @@ function isInRange(unit: Unit, range: string): boolean {
   }
   return (
     unit.number !== null &&
+    (first.suffix !== '' || !/\d/.test(unit.suffix)) &&
     (first.prefix === '' || first.prefix === unit.prefix) &&
     (first.suffix === '' ||
       (first.suffix <= unit.suffix && unit.suffix <= last.suffix)) &&

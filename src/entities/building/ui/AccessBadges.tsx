@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,20 +7,30 @@ import {View} from 'react-native';
 import {Badge} from '@/components/ui/Badge';
 
 import {markerIcons} from '../model/icons';
+import type {Step} from '../model/types';
 
 interface AccessBadgesProps {
-  hasElevator: boolean;
-  isTrolleyOk: boolean;
+  steps: Step[];
+  /** Only a whole path can tell that there is no elevator. */
+  isWholePath?: boolean;
   accessHours: string | null | undefined;
 }
 
 export function AccessBadges({
-  hasElevator,
-  isTrolleyOk,
+  steps,
+  isWholePath = false,
   accessHours,
 }: AccessBadgesProps): ReactElement | null {
   const {t} = useTranslation('building');
-  if (!hasElevator && !isTrolleyOk && !accessHours) {
+  const hasElevator = steps.some(
+    step => step.elevator || step.kind === 'elevator',
+  );
+  const hasStairs =
+    isWholePath && !hasElevator && steps.some(step => step.floor);
+  const trolleyStepCount = steps.filter(step => step.trolleyOk).length;
+  const isTrolleyOk = trolleyStepCount === steps.length;
+
+  if (!hasElevator && !hasStairs && trolleyStepCount === 0 && !accessHours) {
     return null;
   }
   return (
@@ -31,15 +42,18 @@ export function AccessBadges({
           label={t('elevator')}
         />
       )}
-      {isTrolleyOk && (
+      {hasStairs && (
+        <Badge tone="warning" icon={Footprints} label={t('stairs')} />
+      )}
+      {trolleyStepCount > 0 && (
         <Badge
-          tone="success"
+          tone={isTrolleyOk ? 'success' : 'neutral'}
           icon={markerIcons.trolley_ramp}
-          label={t('trolleyOk')}
+          label={isTrolleyOk ? t('trolleyOk') : t('trolleyPartly')}
         />
       )}
       {accessHours ? (
-        <Badge tone="warning" icon={Clock} label={accessHours} />
+        <Badge tone="info" icon={Clock} label={accessHours} />
       ) : null}
     </View>
   );

@@ -45,8 +45,8 @@ export function DoorSummary({
       {door && <FactTiles facts={getFacts(steps, door)} />}
       {door && (
         <AccessBadges
-          hasElevator={steps.some(step => step.elevator)}
-          isTrolleyOk={steps.every(step => step.trolleyOk)}
+          steps={steps}
+          isWholePath
           accessHours={door.accessHours}
         />
       )}

@@ -30,7 +30,7 @@ export function FactTiles({facts}: {facts: Fact[]}): ReactElement | null {
           accessible
           role="group"
           aria-label={t(`facts.${kind}Label`, {value})}
-          className="max-w-full grow rounded-lg bg-brand-soft px-4 py-2.5">
+          className="max-w-full grow rounded-lg bg-brand-soft px-3 py-2">
           <View className="flex-row items-center gap-1.5">
             <Icon icon={factIcons[kind]} color="brand-text" size={15} />
             <Text variant="label" className="text-brand-text">

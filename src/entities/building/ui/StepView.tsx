@@ -45,11 +45,7 @@ export function StepView({step, marker, door}: StepViewProps): ReactElement {
       </View>
       <Text variant="instruction">{step.text}</Text>
       <FactTiles facts={getFacts([step], entrance)} />
-      <AccessBadges
-        hasElevator={step.elevator}
-        isTrolleyOk={step.trolleyOk}
-        accessHours={entrance?.accessHours}
-      />
+      <AccessBadges steps={[step]} accessHours={entrance?.accessHours} />
     </View>
   );
 }

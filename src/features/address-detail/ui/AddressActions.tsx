@@ -81,9 +81,12 @@ export function AddressActions({
     label: t('building:drive.action'),
     onPress: detail.drive.start,
   };
+  // At the door, driving is over and a stop only needs completing.
   const otherActions =
-    completion && isBackFromDrive && !directionsAction
-      ? [getListAction(), driveAction]
+    isBackFromDrive && (directionsAction || completion)
+      ? completion
+        ? [getListAction()]
+        : []
       : [driveAction, getListAction()];
   const [primaryAction, ...secondaryActions] = directionsAction
     ? [directionsAction, ...otherActions]
@@ -99,16 +102,18 @@ export function AddressActions({
         />
       )}
       {isLocked && <UnlockStatus error={detail.unlockError} />}
-      <View className="flex-row gap-2">
-        {secondaryActions.map(action => (
-          <Button
-            key={action.label}
-            variant="secondary"
-            className="shrink grow px-2"
-            {...action}
-          />
-        ))}
-      </View>
+      {secondaryActions.length > 0 && (
+        <View className="flex-row gap-2">
+          {secondaryActions.map(action => (
+            <Button
+              key={action.label}
+              variant="secondary"
+              className="shrink grow px-2"
+              {...action}
+            />
+          ))}
+        </View>
+      )}
       {primaryAction && <Button {...primaryAction} />}
     </>
   );

@@ -48,7 +48,7 @@ function DirectionsPanel({detail}: {detail: AddressDetail}): ReactElement {
   return (
     <>
       {doors.length > 1 && (
-        <Section title={t('building:whichDoor')}>
+        <Section title={doorId ? undefined : t('building:whichDoor')}>
           <DoorPicker
             doors={doors}
             doorId={doorId}
@@ -77,7 +77,7 @@ export function AddressContent({
     address.directionsBuildingId === address.buildingId;
 
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       <AddressHeading address={address} source={source} />
       {stop && stop.status !== 'pending' && <StopStatusBadge stop={stop} />}
       {stop?.note ? <StopNote note={stop.note} /> : null}

@@ -5,15 +5,18 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {IconButton} from '@/components/ui/IconButton';
+import {Text} from '@/components/ui/Text';
 import {DoorPicker} from '@/entities/building/ui/DoorPicker';
 import {AddToListSheet} from '@/entities/stop-list/ui/AddToListSheet';
 import {useStopCompletion} from '@/entities/stop-list/ui/useStopCompletion';
 import {getCoordinates} from '@/shared/lib/coordinates';
 import type {RootScreenProps} from '@/shared/navigation/routes';
+import {Illustration} from '@/shared/ui/Illustration';
 import {MapWithSheet} from '@/shared/ui/map/MapWithSheet';
-import {Notice} from '@/shared/ui/Notice';
+
 import {Screen} from '@/shared/ui/Screen';
 import {Sheet} from '@/shared/ui/Sheet';
 
@@ -23,7 +26,7 @@ import {AddressContent} from './AddressContent';
 import {AddressMap} from './AddressMap';
 import {DriveChooser} from './DriveChooser';
 
-const SHEET_FRACTION = 0.56;
+const SHEET_FRACTION = 0.6;
 const MIN_SHEET_HEIGHT = 190;
 
 export function AddressDetailScreen({
@@ -104,8 +107,13 @@ export function AddressDetailScreen({
         </MapWithSheet>
       ) : (
         <>
+          <View className="items-center gap-2 rounded-lg bg-inset px-6 py-5">
+            <Illustration icon={MapPinOff} />
+            <Text variant="caption" className="text-center">
+              {t('noData.noPin')}
+            </Text>
+          </View>
           {content}
-          <Notice tone="neutral" icon={MapPinOff} message={t('noData.noPin')} />
         </>
       )}
       <DriveChooser drive={detail.drive} />

@@ -8,7 +8,7 @@ import {createMapMarkers} from '@/entities/building/ui/createMapMarkers';
 import {MapPanel} from '@/shared/ui/map/MapPanel';
 
 const ZOOM = 18.6;
-const PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
 const SHORT_SCREEN_HEIGHT = 700;
 
 interface MiniMapProps {
@@ -34,7 +34,7 @@ export function MiniMap({markers, currentMarker}: MiniMapProps): ReactElement {
         isInteractive={false}
         label={t('mapLabel')}
         camera={camera}
-        padding={PADDING}
+
         markers={createMapMarkers(markers, id)}
       />
     </View>

@@ -56,10 +56,6 @@ export function StepCarousel({
         <View
           role="group"
           aria-label={t('step', {number: index + 1, count: path.steps.length})}
-          accessibilityElementsHidden={index !== stepIndex}
-          importantForAccessibility={
-            index === stepIndex ? 'no' : 'no-hide-descendants'
-          }
           className="flex-1">
           <ScrollView
             contentContainerStyle={{

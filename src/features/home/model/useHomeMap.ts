@@ -16,7 +16,7 @@ import {useToast} from '@/shared/ui/Toast';
 import {useLocationAccess} from './useLocationAccess';
 
 const AREA_ZOOM = 16;
-const RESULT_ZOOM = 17;
+const RESULT_ZOOM = 17.8;
 /** A namesake in another town would zoom the map out until it shows nothing useful. */
 const MAX_RESULT_SPREAD_METERS = 2000;
 

@@ -21,6 +21,7 @@ interface HomeMapProps {
   results: SearchResult[];
   padding: MapPadding;
   sheetHeight: number;
+  onAvailabilityChange: (isAvailable: boolean) => void;
 }
 
 /** The best result is drawn larger and above the others. */
@@ -50,6 +51,7 @@ export const HomeMap = memo(function HomeMapView({
   results,
   padding,
   sheetHeight,
+  onAvailabilityChange,
 }: HomeMapProps): ReactElement {
   const {t} = useTranslation('home');
   const {camera, position, locate} = useHomeMap(results);
@@ -65,6 +67,7 @@ export const HomeMap = memo(function HomeMapView({
         camera={camera}
         markers={markers}
         padding={padding}
+        onAvailabilityChange={onAvailabilityChange}
       />
       <View className="absolute right-4" style={{bottom: sheetHeight + 16}}>
         <IconButton

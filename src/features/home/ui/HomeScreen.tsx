@@ -11,11 +11,12 @@ import {Screen} from '@/shared/ui/Screen';
 import {SearchField} from '@/shared/ui/SearchField';
 
 import {useHome} from '../model/useHome';
+import {useLocationAccess} from '../model/useLocationAccess';
 import {HomeMap} from './HomeMap';
 import {HomeSheet} from './HomeSheet';
 
-const START_SHEET_FRACTION = 0.34;
-const RESULT_SHEET_FRACTION = 0.5;
+const SHORT_SHEET_FRACTION = 0.34;
+const TALL_SHEET_FRACTION = 0.48;
 const MIN_SHEET_HEIGHT = 216;
 const INITIAL_SEARCH_AREA_HEIGHT = 80;
 
@@ -23,6 +24,8 @@ export function HomeScreen(): ReactElement {
   const {t} = useTranslation('home');
   const {organization} = useMember();
   const {text, setText, search, isKeyboardOpen, openAddress} = useHome();
+  const {isDenied: isLocationDenied} = useLocationAccess();
+  const [isMapAvailable, setIsMapAvailable] = useState(true);
   const [searchAreaHeight, setSearchAreaHeight] = useState(
     INITIAL_SEARCH_AREA_HEIGHT,
   );
@@ -49,18 +52,23 @@ export function HomeScreen(): ReactElement {
         </View>
         <MapWithSheet
           sheetFraction={
-            search.status === 'idle'
-              ? START_SHEET_FRACTION
-              : RESULT_SHEET_FRACTION
+            search.status === 'idle' && !isLocationDenied
+              ? SHORT_SHEET_FRACTION
+              : TALL_SHEET_FRACTION
           }
           minSheetHeight={MIN_SHEET_HEIGHT}
           topInset={searchAreaHeight}
-          isExpanded={isKeyboardOpen || search.status === 'error'}
+          isExpanded={
+            isKeyboardOpen ||
+            search.status === 'error' ||
+            (!isMapAvailable && search.status !== 'idle')
+          }
           renderMap={(padding, sheetHeight) => (
             <HomeMap
               results={search.results}
               padding={padding}
               sheetHeight={sheetHeight}
+              onAvailabilityChange={setIsMapAvailable}
             />
           )}>
           <HomeSheet

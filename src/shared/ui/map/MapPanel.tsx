@@ -8,7 +8,7 @@ import {useIsOnline} from '../../lib/useIsOnline';
 import {useTheme} from '../../theme/ThemeProvider';
 import {MarkerDiagram} from './MarkerDiagram';
 
-const DEFAULT_PADDING: MapPadding = {top: 40, right: 40, bottom: 40, left: 40};
+const DEFAULT_PADDING: MapPadding = {top: 0, right: 0, bottom: 0, left: 0};
 
 interface MapPanelProps {
   /** Describes the map to screen readers. */

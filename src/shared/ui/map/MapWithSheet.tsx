@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {
   useEffect,
   useMemo,
@@ -40,6 +41,7 @@ export function MapWithSheet({
   children,
 }: MapWithSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
+  const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
   const restingHeight = Math.max(
     minSheetHeight,
@@ -62,12 +64,15 @@ export function MapWithSheet({
 
   useEffect(() => {
     sheetRef.current?.snapToIndex(isExpanded ? EXPANDED_INDEX : RESTING_INDEX);
-  }, [isExpanded]);
+  }, [isExpanded, isFocused, height]);
 
   return (
     <View
       className="flex-1"
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      // A covered screen may be laid out with no height.
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setHeight(layout.height)
+      }>
       {renderMap(padding, restingHeight)}
       <BottomSheet
         ref={sheetRef}

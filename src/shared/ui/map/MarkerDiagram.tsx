@@ -46,7 +46,7 @@ export function MarkerDiagram({
       </Svg>
       <View
         className="absolute left-3 flex-row items-center gap-1.5 rounded-full bg-card px-2.5 py-1"
-        style={{top: Math.max(8, padding.top - 36)}}>
+        style={{top: padding.top + 8}}>
         <Icon icon={MapPinOff} color="muted" size={14} />
         <Text variant="caption" className="text-xs font-medium">
           {t('map.unavailable')}

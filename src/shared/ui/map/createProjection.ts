@@ -4,6 +4,9 @@ import {getOffsetMeters, type Coordinates} from '../../lib/coordinates';
 /** At the equator and zoom 0, with 512-pixel tiles. */
 const METERS_PER_PIXEL = 78_271;
 
+/** Keeps whole markers inside the padded area, as the map adapter does. */
+const MARKER_MARGIN = 32;
+
 export interface Size {
   width: number;
   height: number;
@@ -20,11 +23,11 @@ export function createProjection(
   const southWest = {lat: Math.min(...lats), lng: Math.min(...lngs)};
   const northEast = {lat: Math.max(...lats), lng: Math.max(...lngs)};
   const extent = getOffsetMeters(southWest, northEast);
-  const width = Math.max(1, size.width - padding.left - padding.right);
-  const height = Math.max(1, size.height - padding.top - padding.bottom);
+  const width = size.width - padding.left - padding.right;
+  const height = size.height - padding.top - padding.bottom;
   const metersPerPixel = Math.max(
-    extent.east / width,
-    extent.north / height,
+    extent.east / Math.max(1, width - 2 * MARKER_MARGIN),
+    extent.north / Math.max(1, height - 2 * MARKER_MARGIN),
     (METERS_PER_PIXEL * Math.cos((southWest.lat * Math.PI) / 180)) /
       2 ** camera.maxZoom,
   );
