@@ -11,7 +11,7 @@ import {
   diffContribution,
   isOutdated,
 } from '@/entities/contribution/model/diffContribution';
-import {getErrorMessage} from '@/shared/api/ApiError';
+import {getErrorMessage, hasErrorCode} from '@/shared/api/ApiError';
 import type {Schemas} from '@/shared/api/types';
 import {useToast} from '@/shared/ui/Toast';
 
@@ -70,7 +70,9 @@ export function useReview(contribution: Schemas['ContributionDetail']): Review {
     diff,
     isOutdated: isOutdated(contribution),
     isApproving: approval.isPending,
-    approvalErrorMessage: approval.error && getErrorMessage(approval.error),
+    approvalErrorMessage: hasErrorCode(approval.error, 'version_conflict')
+      ? t('outdated.notApproved')
+      : approval.error && getErrorMessage(approval.error),
     approve() {
       if (contribution.current && isOutdated(contribution)) {
         setReviewedVersion(contribution.current.version);
