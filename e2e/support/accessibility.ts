@@ -35,7 +35,7 @@ export async function findViolations(
 /** Lists visible controls that are narrower or lower than `minTargetSize`. */
 export function findSmallTargets(page: Page): Promise<string[]> {
   return page
-    .locator('#app')
+    .locator('body > :not(#system)')
     .locator(controlSelector)
     .filter({visible: true})
     .evaluateAll(

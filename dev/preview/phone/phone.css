@@ -55,8 +55,15 @@ textarea {
   font: 16px/1.4 Roboto;
 }
 
-.status-bar {
+.status-bar,
+.home-indicator,
+.system-backdrop {
   position: fixed;
+  /* Above react-native-web's modals. */
+  z-index: 10000;
+}
+
+.status-bar {
   inset: 0 0 auto;
   display: flex;
   align-items: center;
@@ -79,7 +86,6 @@ textarea {
 }
 
 .home-indicator {
-  position: fixed;
   bottom: calc(var(--inset-bottom) / 2.5 - 5px);
   left: calc(50% - 67px);
   width: 134px;
@@ -91,9 +97,7 @@ textarea {
 }
 
 .system-backdrop {
-  position: fixed;
   inset: 0;
-  z-index: 10000;
   display: flex;
   background: rgb(0 0 0 / 50%);
 

@@ -24,9 +24,9 @@ const groundColorsByKind: Record<string, string> = {
   pitch: '#57804a',
   water: '#2f4f57',
   plaza: '#b0a692',
-  parking: '#68696b',
+  parking: '#757678',
   path: '#b0a68d',
-  road: '#5a5c5f',
+  road: '#6c6e71',
   marking: '#d3d2cb',
 };
 

@@ -174,7 +174,7 @@ export function paintBuildingShadows(
       layer.stroke(path);
     });
   }
-  context.globalAlpha = 0.52;
+  context.globalAlpha = 0.4;
   context.drawImage(layer.canvas, area.x, area.y, area.size, area.size);
   context.globalAlpha = 1;
 }
