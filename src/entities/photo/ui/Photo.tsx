@@ -35,7 +35,7 @@ export function Photo({
   const {t} = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const localUri = useContext(LocalPhotoUrisContext)[photoId];
-  const query = usePhotoUri(localUri ? null : photoId, size);
+  const query = usePhotoUri(localUri === undefined ? photoId : null, size);
   const uri = localUri ?? query.data;
   const frameClassName = cn('overflow-hidden rounded-lg bg-inset', className);
 
@@ -112,6 +112,9 @@ function ZoomedPhoto({
   previewUri,
   ...props
 }: ZoomedPhotoProps): ReactElement {
-  const {data: fullUri} = usePhotoUri(localUri ? null : photoId, 'full');
+  const {data: fullUri} = usePhotoUri(
+    localUri === undefined ? photoId : null,
+    'full',
+  );
   return <PhotoViewer uri={fullUri ?? previewUri} {...props} />;
 }
