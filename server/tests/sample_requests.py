@@ -214,7 +214,7 @@ CONTRIBUTOR_ROUTES = {
 
 ADMIN_ROUTES = {
     "updateOrganization": prepare_static("PATCH", "/organization", ORGANIZATION_CHANGES),
-    "listMembers": prepare_static("GET", "/organization/members", q="a", limit=50),
+    "listMembers": prepare_static("GET", "/organization/members", q="ab", limit=50),
     "inviteMember": prepare_invitation,
     "inviteMembers": prepare_invitations,
     "resendInvitation": prepare_for_member(

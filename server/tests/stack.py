@@ -100,12 +100,6 @@ class Stack:
         schedule_path = self.log_directory / "beat-schedule"
         return self._start(f"celery --app doorpath.worker beat --schedule {schedule_path}")
 
-    def run_flask(self, *arguments):
-        command = [sys.executable, "-m", "flask", "--app", "doorpath.wsgi", *arguments]
-        return subprocess.check_output(
-            command, env=self.environment, cwd=SERVER_DIRECTORY, text=True
-        )
-
     def read_logs(self):
         return "".join(process.log_path.read_text() for process in self.processes)
 

@@ -1,7 +1,5 @@
 """The admins' list of members, with the unlocks that each has used this month."""
 
-from typing import Any
-
 from sqlalchemy import ColumnElement, case, func, select
 
 from doorpath.auth.models import User
@@ -13,9 +11,7 @@ from doorpath.organizations.schemas import Member, MemberPage, MemberQuery
 from doorpath.organizations.time_zones import get_month_bounds
 
 # Inviting an address must not reveal the name on its account.
-VISIBLE_NAME: ColumnElement[Any] = case(
-    (Membership.status == MembershipStatus.ACTIVE, User.display_name)
-)
+IS_NAME_VISIBLE = Membership.status == MembershipStatus.ACTIVE
 
 
 def find_members(
@@ -31,7 +27,7 @@ def find_members(
         select(
             Membership.user_id,
             User.email,
-            VISIBLE_NAME.label("display_name"),
+            case((IS_NAME_VISIBLE, User.display_name)).label("display_name"),
             Membership.role,
             Membership.status,
             unlock_count.scalar_subquery().label("unlocks_this_month"),
@@ -39,7 +35,8 @@ def find_members(
         .join(Membership.user)
         .where(
             Membership.organization_id == organization.id,
-            Membership.status != MembershipStatus.REMOVED,
+            # For `!=` a prepared plan estimates no rows when every member has the same status.
+            Membership.status.in_([MembershipStatus.INVITED, MembershipStatus.ACTIVE]),
             IS_NOT_DELETED,
             *conditions,
         )
@@ -56,10 +53,10 @@ def get_member(organization: Organization, email: str) -> Member:
 def list_members(organization: Organization, query: MemberQuery) -> MemberPage:
     conditions = [User.email > query.cursor]
     if query.q:
-        conditions.append(
-            User.email.contains(query.q.lower(), autoescape=True)
-            | VISIBLE_NAME.icontains(query.q, autoescape=True)
-        )
+        email_matches = func.strpos(User.email, query.q.lower()) > 0
+        name_matches = func.strpos(func.lower(User.display_name), func.lower(query.q)) > 0
+        # The first condition involves only users, so PostgreSQL applies it before the join.
+        conditions += [email_matches | name_matches, email_matches | IS_NAME_VISIBLE]
     members = find_members(organization, *conditions, limit=query.limit + 1)
     page = members[: query.limit]
     return MemberPage(members=page, next_cursor=page[-1].email if members[query.limit :] else None)
