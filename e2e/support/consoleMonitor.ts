@@ -7,6 +7,8 @@ const browserMessages = [
   /GL Driver Message \(OpenGL, Performance/,
   // Closing a socket that is still connecting is allowed.
   /WebSocket is closed before the connection is established/,
+  // The bottom sheet's browser-only code looks up its scroll view after unmounting.
+  /^could not find scrollable ref!/,
   // Reanimated reports that the tests request reduced motion.
   /Reduced motion setting is enabled/,
 ];
