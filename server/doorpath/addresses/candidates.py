@@ -24,14 +24,14 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import aliased
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.models import StreetSection, StreetTerm
 from doorpath.addresses.sql import MAX_CHARACTER, build_distance, build_record_set, inline_number
 from doorpath.auth.identity import Member
 from doorpath.buildings.availability import build_member_parameters, select_with_availability
-from doorpath.buildings.models import IS_AVAILABLE, Building, Marker, MarkerType
+from doorpath.buildings.models import Building, Marker, MarkerType
 from doorpath.database import db
 
 MAX_NAMES_PER_TERM = 20
@@ -48,6 +48,9 @@ OTHER_NUMBER_COST = 4
 _ORGANIZATION_ID = bindparam("organization_id")
 _END_OF_RANGE = literal_column(f"'{MAX_CHARACTER}'", Text)
 _END_OF_NUMBER_RANGE = literal_column("'0'", Text)
+# OFFSET keeps a lateral subquery an index lookup per row, whatever the table statistics say.
+_NESTED_LOOP_OFFSET = inline_number(0)
+_BUILDING = aliased(Building, name="b")
 
 
 class StreetLookup(NamedTuple):
@@ -72,9 +75,12 @@ def _has_prefix(key: SQLColumnExpression[str], prefix: ColumnElement[str]) -> Co
 
 
 def _is_in_list(key: SQLColumnExpression[str], name: str) -> ColumnElement[bool]:
-    # The subquery hides the list's length from the planner; see `build_record_set`.
-    values = select(bindparam(name, type_=ARRAY(Text))).scalar_subquery()
-    return key == any_(values.cast(ARRAY(Text)))
+    """The parameter `name` holds `_join_keys` of the list, which binds faster than an array."""
+    return key == any_(func.string_to_array(bindparam(name), literal_column("'|'")))
+
+
+def _join_keys(keys: list[str]) -> str:
+    return "|".join(keys)
 
 
 def _add_cost_unless(condition: ColumnElement[bool], cost: int) -> ColumnElement[Any]:
@@ -92,89 +98,98 @@ def _build_distance_cost(
     return decades * inline_number(DISTANCE_COST_PER_DECADE)
 
 
-def _select_sections(lookups: FromClause, sections: FromClause, limit: int) -> Subquery:
-    """Select the best `limit` rows of `sections`, a lateral subquery on `lookups`."""
-    is_named = or_(
-        _is_in_list(sections.c.city_key, "city_keys"),
-        _is_in_list(sections.c.postcode_key, "postcode_keys"),
-    )
-    cost = lookups.c.cost + _add_cost_unless(is_named, UNNAMED_LOCALITY_COST)
-    return (
-        select(sections, lookups.c.lookup_index, lookups.c.base_number, cost.label("cost"))
-        .select_from(lookups.join(sections, true()))
-        .order_by(cost + _build_distance_cost(sections.c.lat, sections.c.lng))
-        .limit(inline_number(limit))
-        .subquery("best_sections")
-    )
-
-
-def _select_record_columns(sections: FromClause) -> Select[Any]:
-    unit_ranges = select(func.string_agg(Marker.unit_ranges, literal_column("','"))).where(
-        Marker.building_id == Building.id, Marker.type == MarkerType.DOOR
-    )
-    return select(
-        Building.id,
-        Building.formatted_address,
-        Building.number_key,
-        Building.lat,
-        Building.lng,
-        sections.c.street_key,
-        sections.c.postcode_key,
-        sections.c.city_key,
-        case((IS_AVAILABLE, unit_ranges.scalar_subquery())).label("unit_ranges"),
-    )
-
-
-def _build_building_query(*, by_postcode: bool, by_number: bool) -> Select[Any]:
+def _select_sections(*, by_postcode: bool, limit: int) -> Subquery:
+    """Select the best `limit` street sections of the parameter `lookups`."""
     lookups = build_record_set(
         "lookups", lookup_index=Integer, key=Text, base_number=Text, cost=Float
     )
-    matching = select(StreetSection).where(StreetSection.organization_id == _ORGANIZATION_ID)
+    section = aliased(StreetSection, name="s")
+    is_named = or_(
+        _is_in_list(section.city_key, "city_keys"),
+        _is_in_list(section.postcode_key, "postcode_keys"),
+    )
+    matching = select(
+        section.id,
+        section.street_key,
+        section.postcode_key,
+        section.city_key,
+        (lookups.c.cost + _add_cost_unless(is_named, UNNAMED_LOCALITY_COST)).label("cost"),
+        _build_distance_cost(section.lat, section.lng).label("distance_cost"),
+    ).where(section.organization_id == _ORGANIZATION_ID)
     if by_postcode:
         matching = (
-            matching.where(_has_prefix(StreetSection.postcode_key, lookups.c.key))
-            .order_by(StreetSection.postcode_key)
+            matching.where(_has_prefix(section.postcode_key, lookups.c.key))
+            .order_by(section.postcode_key)
             .limit(inline_number(MAX_SECTIONS))
         )
     else:
-        # OFFSET keeps the subquery a nested loop, whatever the table statistics say.
-        matching = matching.where(StreetSection.street_key == lookups.c.key).offset(
-            inline_number(0)
-        )
-    section_limit = MAX_SECTIONS if by_number else MAX_LISTED_SECTIONS
-    sections = _select_sections(lookups, matching.lateral("sections"), section_limit)
+        matching = matching.where(section.street_key == lookups.c.key).offset(_NESTED_LOOP_OFFSET)
+    sections = matching.correlate(lookups).lateral("m")
+    return (
+        select(sections, lookups.c.lookup_index, lookups.c.base_number)
+        .select_from(lookups.join(sections, true()))
+        .order_by(sections.c.cost + sections.c.distance_cost)
+        .limit(inline_number(limit))
+        .subquery("best")
+    )
 
-    in_section = _select_record_columns(sections).where(Building.street_section_id == sections.c.id)
+
+def _select_records(sections: FromClause) -> Select[Any]:
+    """Select the buildings of `sections`, with the columns that `comparison.py` reads."""
+    building = _BUILDING
+    is_door = Marker.type == literal_column(f"'{MarkerType.DOOR}'")
+    unit_ranges = select(func.string_agg(Marker.unit_ranges, literal_column("','"))).where(
+        Marker.building_id == building.id, is_door
+    )
+    return select(
+        building.id,
+        building.formatted_address,
+        building.number_key,
+        building.lat,
+        building.lng,
+        sections.c.street_key,
+        sections.c.postcode_key,
+        sections.c.city_key,
+        case((building.version > inline_number(0), unit_ranges.scalar_subquery())).label(
+            "unit_ranges"
+        ),
+    ).where(building.street_section_id == sections.c.id)
+
+
+def _build_building_query(*, by_postcode: bool, by_number: bool) -> Select[Any]:
+    """Keep the SQL under 4,096 bytes: psycopg parses a longer statement on every execution."""
+    limit = MAX_SECTIONS if by_number else MAX_LISTED_SECTIONS
+    sections = _select_sections(by_postcode=by_postcode, limit=limit)
+    distance_cost = _build_distance_cost(_BUILDING.lat, _BUILDING.lng).label("distance_cost")
+    in_section = _select_records(sections).add_columns(distance_cost)
     if by_number:
         in_section = in_section.where(
-            Building.number_key >= sections.c.base_number,
-            Building.number_key < sections.c.base_number + _END_OF_NUMBER_RANGE,
+            _BUILDING.number_key >= sections.c.base_number,
+            _BUILDING.number_key < sections.c.base_number + _END_OF_NUMBER_RANGE,
         )
-    buildings = in_section.offset(inline_number(0)).correlate(sections).lateral("numbers")
-    distance_cost = _build_distance_cost(buildings.c.lat, buildings.c.lng)
+    buildings = in_section.offset(_NESTED_LOOP_OFFSET).correlate(sections).lateral("n")
     is_typed_number = _is_in_list(buildings.c.number_key, "number_keys")
     number_cost = _add_cost_unless(is_typed_number, OTHER_NUMBER_COST)
     return select_with_availability(
-        select(buildings, sections.c.lookup_index, distance_cost.label("distance_cost"))
+        select(buildings, sections.c.lookup_index)
         .select_from(sections.join(buildings, true()))
-        .order_by(sections.c.cost + distance_cost + number_cost)
+        .order_by(sections.c.cost + buildings.c.distance_cost + number_cost)
         .limit(inline_number(MAX_BUILDINGS))
-        .subquery("records")
+        .subquery("r")
     )
 
 
 def _build_exact_query() -> Select[Any]:
     lookups = build_record_set("lookups", street_key=Text, number_key=Text)
-    sections = StreetSection.__table__
+    sections = StreetSection.__table__.alias("s")
     records = (
-        _select_record_columns(sections)
-        .join_from(StreetSection, Building)
+        _select_records(sections)
         .where(
-            StreetSection.organization_id == _ORGANIZATION_ID,
-            StreetSection.street_key == lookups.c.street_key,
-            Building.number_key == lookups.c.number_key,
+            sections.c.organization_id == _ORGANIZATION_ID,
+            sections.c.street_key == lookups.c.street_key,
+            _BUILDING.number_key == lookups.c.number_key,
         )
-        .offset(inline_number(0))
+        .offset(_NESTED_LOOP_OFFSET)
         .lateral("matches")
     )
     return select_with_availability(
@@ -241,9 +256,9 @@ def fetch_buildings(
         ],
         lat=preferences.origin.lat,
         lng=preferences.origin.lng,
-        number_keys=preferences.number_keys,
-        city_keys=preferences.city_keys,
-        postcode_keys=preferences.postcode_keys,
+        number_keys=_join_keys(preferences.number_keys),
+        city_keys=_join_keys(preferences.city_keys),
+        postcode_keys=_join_keys(preferences.postcode_keys),
     )
 
 

@@ -1,6 +1,5 @@
 """SQL building blocks that the address queries share."""
 
-import math
 from collections.abc import Iterable, Sequence
 from typing import Any
 
@@ -61,9 +60,9 @@ def build_distance(
     origin_lng: SQLColumnExpression[Any],
 ) -> ColumnElement[float]:
     """Return the equirectangular distance in meters, which is exact enough at short range."""
-    north = lat - origin_lat
-    east = (lng - origin_lng) * func.cos(origin_lat * inline_number(math.pi / 180))
-    return func.sqrt(north * north + east * east, type_=Float) * inline_number(METERS_PER_DEGREE)
+    offset = func.point((lng - origin_lng) * func.cosd(origin_lat), lat - origin_lat)
+    degrees = offset.op("<->", return_type=Float)(literal_column("'0,0'::point"))
+    return degrees * inline_number(METERS_PER_DEGREE)
 
 
 def copy_rows(model: type[Base], columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:

@@ -38,7 +38,7 @@ def select_with_availability(records: FromClause) -> Select[Any]:
     number: its own first, then one on the same street, then the nearest. `records` needs the
     columns id, street_key, number_key, lat and lng. Execute with `build_member_parameters`.
     """
-    section = aliased(StreetSection)
+    section = aliased(StreetSection, name="s")
     distance = build_distance(Building.lat, Building.lng, records.c.lat, records.c.lng)
     lat_margin = inline_number(RADIUS_METERS / METERS_PER_DEGREE)
     street_key = select(section.street_key).where(section.id == Building.street_section_id)
