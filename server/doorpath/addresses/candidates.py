@@ -184,6 +184,7 @@ def _build_exact_query() -> Select[Any]:
     sections = StreetSection.__table__.alias("s")
     records = (
         _select_records(sections)
+        .join_from(sections, _BUILDING)
         .where(
             sections.c.organization_id == _ORGANIZATION_ID,
             sections.c.street_key == lookups.c.street_key,
