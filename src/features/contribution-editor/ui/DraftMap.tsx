@@ -1,3 +1,4 @@
+import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import Building2 from 'lucide-react-native/icons/building-2';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -56,7 +57,11 @@ export function DraftMap({
     return null;
   }
   return (
-    <View className="h-48 overflow-hidden rounded-lg border border-border">
+    <View
+      className={cn(
+        'overflow-hidden rounded-lg border border-border',
+        markers.length > 2 ? 'h-64' : 'h-48',
+      )}>
       <MapPanel
         isSatellite
         isInteractive={false}

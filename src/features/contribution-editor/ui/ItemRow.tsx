@@ -18,6 +18,8 @@ interface ItemRowProps {
   onPress: () => void;
   /** Controls beside the row's own button. */
   trailing?: ReactNode;
+  /** Puts the photo under `leading`, to leave the text its width. */
+  isPhotoLeading?: boolean;
 }
 
 /** A marker or a step in its list. */
@@ -30,9 +32,18 @@ export function ItemRow({
   error,
   onPress,
   trailing,
+  isPhotoLeading = false,
 }: ItemRowProps): ReactElement {
   const {t} = useTranslation('photo');
   const detailText = details.filter(Boolean).join(' · ');
+  const thumbnail = photoId ? (
+    <Photo
+      photoId={photoId}
+      size="thumbnail"
+      label={t('field.title')}
+      className="h-12 w-12 rounded-sm"
+    />
+  ) : null;
 
   return (
     <View>
@@ -41,7 +52,10 @@ export function ItemRow({
           role="button"
           onPress={() => onPress()}
           className="min-h-[72px] flex-1 flex-row items-center gap-3 self-stretch p-3 active:bg-inset">
-          {leading}
+          <View className="min-w-12 items-center gap-1.5">
+            {leading}
+            {isPhotoLeading && thumbnail}
+          </View>
           <View className="flex-1 gap-0.5">
             <Text className="font-medium" numberOfLines={3}>
               {title}
@@ -49,14 +63,7 @@ export function ItemRow({
             {detailText ? <Text variant="caption">{detailText}</Text> : null}
             {error ? <FieldError message={error} /> : null}
           </View>
-          {photoId ? (
-            <Photo
-              photoId={photoId}
-              size="thumbnail"
-              label={t('field.title')}
-              className="h-12 w-12 rounded-sm"
-            />
-          ) : null}
+          {!isPhotoLeading && thumbnail}
         </Pressable>
         {trailing}
       </View>

@@ -80,26 +80,22 @@ export function MarkerPage({editor, marker}: MarkerPageProps): ReactElement {
               autoCorrect={false}
               enterKeyHint="done"
             />
-            <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-              <FormTextField
-                control={control}
-                name="accessCode"
-                label={t('marker.accessCode')}
-                className="min-w-32 flex-1"
-                autoCapitalize="characters"
-                autoCorrect={false}
-                autoComplete="off"
-                enterKeyHint="done"
-              />
-              <FormTextField
-                control={control}
-                name="accessHours"
-                label={t('marker.accessHours')}
-                className="min-w-32 flex-1"
-                placeholder={t('marker.accessHoursExample')}
-                enterKeyHint="done"
-              />
-            </View>
+            <FormTextField
+              control={control}
+              name="accessCode"
+              label={t('marker.accessCode')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              autoComplete="off"
+              enterKeyHint="done"
+            />
+            <FormTextField
+              control={control}
+              name="accessHours"
+              label={t('marker.accessHours')}
+              placeholder={t('marker.accessHoursExample')}
+              enterKeyHint="done"
+            />
           </>
         )}
       </View>

@@ -47,12 +47,13 @@ export function MarkersStage({editor, problems}: StageProps): ReactElement {
     unitRanges,
     accessCode,
   }: DraftMarker): string[] {
+    const typeName = t(`building:markerTypes.${type}`);
     const doorDetails = [
       unitRanges.trim() && t('building:unitRanges', {unitRanges}),
       accessCode.trim() && t('markers.hasCode'),
     ];
     return [
-      label && t(`building:markerTypes.${type}`),
+      ['', typeName].includes(label) ? '' : typeName,
       ...(type === 'door' ? doorDetails : []),
     ];
   }
@@ -86,7 +87,7 @@ export function MarkersStage({editor, problems}: StageProps): ReactElement {
           footer={hasDoor ? undefined : t('markers.hint')}>
           <Button
             variant="soft"
-            className="min-h-14"
+            className="min-h-14 border-brand-text"
             icon={Plus}
             label={t('markers.addType.door')}
             onPress={() => openPage({name: 'newMarkerPosition', type: 'door'})}

@@ -68,7 +68,7 @@ export function StepsStage({editor, problems}: StageProps): ReactElement {
       ) : (
         <Button
           variant="soft"
-          className="min-h-14"
+          className="min-h-14 border-brand-text"
           icon={Plus}
           label={t('steps.add')}
           onPress={openNewStep}
@@ -90,6 +90,7 @@ function StepRow({editor, problems, step, order}: StepRowProps): ReactElement {
 
   return (
     <ItemRow
+      isPhotoLeading
       leading={
         <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-brand-soft">
           <Text variant="caption" className="font-bold text-brand-text">

@@ -3,6 +3,9 @@ import {useQueries, type UseQueryResult} from '@tanstack/react-query';
 import type {LocalPhoto} from './localPhoto';
 import {useLocalPhotos} from './useLocalPhotos';
 
+const TRANSPARENT_PIXEL_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABAQAAAAA3bvkkAAAAAnRSTlMAAHaTzTgAAAAKSURBVAjXY2AAAAACAAHiIbwzAAAAAElFTkSuQmCC';
+
 type UriEntry = [photoId: string, uri: string | null];
 
 function combineUris(
@@ -16,8 +19,8 @@ function combineUris(
 }
 
 /**
- * URIs by photo id, for `LocalPhotoUrisContext`. A URI is '' while it loads, so
- * that the server is not asked for the photo, and absent when the file is gone.
+ * URIs by photo id, for `LocalPhotoUrisContext`. A URI is a blank image while it
+ * loads, so that the server is not asked for the photo, and absent without a file.
  */
 export function useLocalPhotoUris(
   photos: LocalPhoto[],
@@ -30,7 +33,7 @@ export function useLocalPhotoUris(
         photo.id,
         await localPhotos.getUri(photo),
       ],
-      placeholderData: (): UriEntry => [photo.id, ''],
+      placeholderData: (): UriEntry => [photo.id, TRANSPARENT_PIXEL_URI],
     })),
     combine: combineUris,
   });
