@@ -1,7 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +9,7 @@ import {Button} from '@/components/ui/Button';
 import {useAnnouncement} from '@/shared/lib/useAnnouncement';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {FormTextField} from '@/shared/ui/FormTextField';
+import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 
 import {findTypedCandidates, manualFormSchema} from '../model/addressText';
@@ -16,7 +17,7 @@ import type {AddressCandidates} from '../model/extractAddressCandidates';
 import type {SharedText} from '../model/useSharedText';
 
 /** A native text input lags with much more. */
-export const MAX_PREFILL_LENGTH = 5000;
+const MAX_PREFILL_LENGTH = 5000;
 
 interface ManualEntryViewProps {
   source: ReactNode;
@@ -40,6 +41,7 @@ export function ManualEntryView({
   onSubmit,
 }: ManualEntryViewProps): ReactElement {
   const {t} = useTranslation('shareIntake');
+  const [hasFocusedField, setHasFocusedField] = useState(false);
   const text = sharedText.text.trim();
   const {control, handleSubmit} = useForm({
     defaultValues: {text: text.slice(0, MAX_PREFILL_LENGTH)},
@@ -51,23 +53,28 @@ export function ManualEntryView({
   const reason = getReason(sharedText);
   const isUnreadable = reason === 'unreadable';
   const title = t(`manual.${reason}.title`);
+  const message = t(`manual.${reason}.message`);
+  const retryAction = isUnreadable
+    ? {label: t('manual.retry'), onPress: sharedText.retry}
+    : undefined;
   useAnnouncement(title);
 
   return (
     <Screen
       title={t('title')}
       footer={<Button label={t('manual.submit')} onPress={submit} />}>
-      <EmptyState
-        className="grow-0 px-0 py-0"
-        icon={isUnreadable ? ImageOff : SearchX}
-        title={title}
-        message={t(`manual.${reason}.message`)}
-        action={
-          isUnreadable
-            ? {label: t('manual.retry'), onPress: sharedText.retry}
-            : undefined
-        }
-      />
+      {/* The illustration would push the field under the keyboard. */}
+      {hasFocusedField ? (
+        <Notice title={title} message={message} action={retryAction} />
+      ) : (
+        <EmptyState
+          className="grow-0 px-0 py-0"
+          icon={isUnreadable ? ImageOff : SearchX}
+          title={title}
+          message={message}
+          action={retryAction}
+        />
+      )}
       <FormTextField
         control={control}
         name="text"
@@ -79,6 +86,7 @@ export function ManualEntryView({
         multiline
         autoCorrect={false}
         autoCapitalize="words"
+        onFocus={() => setHasFocusedField(true)}
         style={{maxHeight: 160}}
       />
       {source}

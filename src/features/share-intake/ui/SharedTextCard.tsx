@@ -12,7 +12,7 @@ const EXCERPT_LENGTH = 400;
 
 export function SharedTextCard({text}: {text: string}): ReactElement | null {
   const {t} = useTranslation('shareIntake');
-  const excerpt = text.trim().slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  const excerpt = text.trim().slice(0, EXCERPT_LENGTH).replace(/\n\s+/g, '\n');
 
   return excerpt === '' ? null : (
     <Card className="flex-row gap-3">
