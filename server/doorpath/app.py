@@ -15,9 +15,10 @@ from doorpath.background import create_celery
 from doorpath.config import REDIS_TIMEOUT_OPTIONS, Settings
 from doorpath.database import db
 from doorpath.errors import register_error_handlers
-from doorpath.extensions import limiter, login_manager, migrate
+from doorpath.extensions import login_manager, migrate
 from doorpath.logs import configure_logging, register_request_logging
 from doorpath.mail import mail
+from doorpath.rate_limits import limiter
 from doorpath.realtime.server import init_realtime
 from doorpath.routing import apply_route_options
 

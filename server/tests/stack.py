@@ -53,7 +53,7 @@ class Process:
     def start(self):
         with self.log_path.open("a") as log:
             self._process = subprocess.Popen(
-                self.command, stdout=log, stderr=log, start_new_session=True, **self._options
+                self.command, stdout=log, stderr=log, process_group=0, **self._options
             )
         return self
 

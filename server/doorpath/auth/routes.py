@@ -9,14 +9,11 @@ from doorpath.auth.models import User
 from doorpath.auth.tasks import erase_deleted_accounts, send_sign_in_codes
 from doorpath.auth.users import get_or_create_user
 from doorpath.background import enqueue_after_commit
-from doorpath.config import get_settings
 from doorpath.database import db
-from doorpath.extensions import limiter
+from doorpath.rate_limits import limit_code_requests, limit_sign_in_requests
 from doorpath.routing import Access, create_blueprint, read_only, requires
 
 blueprint = create_blueprint("auth", __name__)
-
-limit_by_ip_address = limiter.limit(lambda: get_settings().sign_in_limit_per_ip)
 
 
 def verify_google_token(token: str) -> GoogleIdentity:
@@ -32,12 +29,12 @@ def complete_sign_in(user: User) -> schemas.Session:
 
 @blueprint.post("/auth/email/request", responses={204: None})
 @requires(Access.PUBLIC)
-@limit_by_ip_address
 def request_sign_in_code(body: schemas.CodeRequest) -> None:
     """Mail a sign-in code, which replaces any earlier one"""
-    with limiter.limit(get_settings().code_request_limit_per_email, key_func=lambda: body.email):
-        sign_in_code = codes.add_code_request(body.email)
-        db.session.commit()
+    limit_sign_in_requests()
+    limit_code_requests(body.email)
+    sign_in_code = codes.add_code_request(body.email)
+    db.session.commit()
     try:
         send_sign_in_codes.delay()
     except BrokerError:
@@ -49,9 +46,9 @@ def request_sign_in_code(body: schemas.CodeRequest) -> None:
 
 @blueprint.post("/auth/email/verify", responses={200: schemas.Session})
 @requires(Access.PUBLIC)
-@limit_by_ip_address
 def verify_sign_in_code(body: schemas.CodeVerification) -> schemas.Session:
     """Sign in with a mailed code"""
+    limit_sign_in_requests()
     google_identity = verify_google_token(body.google_id_token) if body.google_id_token else None
     if not codes.redeem_code(body.email, body.code):
         db.session.commit()
@@ -64,9 +61,9 @@ def verify_sign_in_code(body: schemas.CodeVerification) -> schemas.Session:
 
 @blueprint.post("/auth/google", responses={200: schemas.Session})
 @requires(Access.PUBLIC)
-@limit_by_ip_address
 def sign_in_with_google(body: schemas.GoogleCredentials) -> schemas.Session:
     """Sign in with a Google ID token"""
+    limit_sign_in_requests()
     return complete_sign_in(service.get_or_link_google_user(verify_google_token(body.id_token)))
 
 

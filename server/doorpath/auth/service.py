@@ -4,7 +4,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 
 from doorpath.auth.google import GoogleIdentity
 from doorpath.auth.models import MAX_DISPLAY_NAME_LENGTH, User, UserSession
@@ -15,6 +15,14 @@ from doorpath.errors import ApiError
 from doorpath.organizations.invitations import accept_invitations
 from doorpath.realtime.events import disconnect_room
 from doorpath.realtime.rooms import get_session_room
+
+EXTEND_SESSION_STATEMENT = (
+    update(UserSession)
+    .where(
+        UserSession.id == bindparam("session_id"), UserSession.expires_at < bindparam("due_before")
+    )
+    .values(expires_at=bindparam("new_expiry"))
+)
 
 
 class EmailVerificationRequiredError(ApiError):
@@ -56,13 +64,12 @@ def link_google_identity(user: User, identity: GoogleIdentity) -> None:
 def extend_session(session_id: UUID) -> None:
     """Restart the session's lifetime, writing at most once a day."""
     expires_at = get_current_time() + SESSION_LIFETIME
-    db.session.execute(
-        update(UserSession)
-        .where(
-            UserSession.id == session_id, UserSession.expires_at < expires_at - timedelta(days=1)
-        )
-        .values(expires_at=expires_at)
-    )
+    parameters = {
+        "session_id": session_id,
+        "new_expiry": expires_at,
+        "due_before": expires_at - timedelta(days=1),
+    }
+    db.session.connection().execute(EXTEND_SESSION_STATEMENT, parameters)
 
 
 def end_session(session_id: UUID) -> None:

@@ -101,7 +101,6 @@ def unlock_building(member: Member, building_id: UUID) -> schemas.Building:
     if building.directions is not None:
         return building
     add_unlock(member, building_id)
-    db.session.flush()
     return get_building(member, building_id)
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, func, insert, select
 
 from doorpath.auth.identity import Member
 from doorpath.buildings.models import Unlock
@@ -26,13 +26,17 @@ UNLOCK_COUNT_QUERY = select(func.count()).where(
     Unlock.created_at >= bindparam("month_start"),
 )
 
-HAS_UNLOCK_QUERY = select(
-    exists().where(
-        Unlock.user_id == bindparam("user_id"),
-        Unlock.building_id == bindparam("building_id"),
-        Unlock.expires_at > bindparam("now"),
-    )
+LOCK_MEMBERSHIP_QUERY = (
+    select(Membership.user_id)
+    .filter_by(user_id=bindparam("user_id"), organization_id=bindparam("organization_id"))
+    .with_for_update(key_share=True)
 )
+
+EXPIRY_QUERY = select(func.max(Unlock.expires_at)).where(
+    Unlock.user_id == bindparam("user_id"), Unlock.building_id == bindparam("building_id")
+)
+
+INSERT_STATEMENT = insert(Unlock)
 
 
 class UnlockLimitReachedError(ApiError):
@@ -43,9 +47,10 @@ class UnlockLimitReachedError(ApiError):
 
 def get_quota(member: Member) -> UnlockQuota:
     keys = {"user_id": member.user_id, "organization_id": member.organization_id}
-    policy, monthly_quota, time_zone = db.session.execute(POLICY_QUERY, keys).one()
+    connection = db.session.connection()
+    policy, monthly_quota, time_zone = connection.execute(POLICY_QUERY, keys).one()
     month_start, next_month_start = get_month_bounds(get_current_time(), time_zone)
-    used = db.session.execute(UNLOCK_COUNT_QUERY, {**keys, "month_start": month_start}).scalar_one()
+    used = connection.execute(UNLOCK_COUNT_QUERY, {**keys, "month_start": month_start}).scalar_one()
     limit = monthly_quota if policy is UnlockPolicy.QUOTA and not member.is_contributor else None
     return UnlockQuota(
         limit=limit,
@@ -57,21 +62,20 @@ def get_quota(member: Member) -> UnlockQuota:
 
 def add_unlock(member: Member, building_id: UUID) -> None:
     """Unlock the building for a courier, at no cost if an unlock of it is still valid."""
-    # The lock serializes one member's unlocks, so that the count below cannot go stale.
-    db.session.get(
-        Membership, (member.organization_id, member.user_id), with_for_update={"key_share": True}
-    )
+    connection = db.session.connection()
+    keys = {
+        "user_id": member.user_id,
+        "organization_id": member.organization_id,
+        "building_id": building_id,
+    }
+    # The lock serializes one member's unlocks, so that the checks below cannot go stale.
+    connection.execute(LOCK_MEMBERSHIP_QUERY, keys)
     now = get_current_time()
-    keys = {"user_id": member.user_id, "building_id": building_id}
-    if db.session.scalar(HAS_UNLOCK_QUERY, {**keys, "now": now}):
+    expires_at = connection.scalar(EXPIRY_QUERY, keys)
+    if expires_at is not None and expires_at > now:
         return
     if get_quota(member).remaining == 0:
         raise UnlockLimitReachedError
-    db.session.add(
-        Unlock(
-            **keys,
-            organization_id=member.organization_id,
-            created_at=now,
-            expires_at=now + UNLOCK_DURATION,
-        )
+    connection.execute(
+        INSERT_STATEMENT, {**keys, "created_at": now, "expires_at": now + UNLOCK_DURATION}
     )

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.auth.emails import normalize_email
@@ -21,6 +21,15 @@ OUTCOME_BY_EXISTING_STATUS = {
     MembershipStatus.INVITED: InvitationOutcome.ALREADY_INVITED,
     MembershipStatus.ACTIVE: InvitationOutcome.ALREADY_MEMBER,
 }
+
+ACCEPT_STATEMENT = (
+    update(Membership)
+    .where(
+        Membership.user_id == bindparam("invited_id"), Membership.status == MembershipStatus.INVITED
+    )
+    .values(status=MembershipStatus.ACTIVE, invitation_due_at=None)
+    .returning(Membership.organization_id)
+)
 
 
 class AlreadyInvitedError(ConflictError):
@@ -105,11 +114,8 @@ def resend_invitation(membership: Membership) -> None:
 
 
 def accept_invitations(user_id: UUID) -> None:
-    organization_ids = db.session.scalars(
-        update(Membership)
-        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.INVITED)
-        .values(status=MembershipStatus.ACTIVE, invitation_due_at=None)
-        .returning(Membership.organization_id)
-    ).all()
+    organization_ids = (
+        db.session.connection().scalars(ACCEPT_STATEMENT, {"invited_id": user_id}).all()
+    )
     for organization_id in organization_ids:
         emit_to_admins(organization_id, "membership", user_id)

@@ -1,10 +1,6 @@
-from flask_limiter import RouteLimit
-
 from doorpath.auth.access import get_current_identity, get_current_member
 from doorpath.auth.service import extend_session
-from doorpath.config import get_settings
 from doorpath.database import db, get_current_time
-from doorpath.extensions import limiter
 from doorpath.organizations import directory, invitations, members, schemas, service
 from doorpath.organizations.models import Organization
 from doorpath.organizations.time_zones import (
@@ -12,6 +8,7 @@ from doorpath.organizations.time_zones import (
     get_country_names,
     get_utc_offset_minutes,
 )
+from doorpath.rate_limits import limit_invitation_mails
 from doorpath.routing import Access, create_blueprint, read_only, requires
 from doorpath.schemas import IdPath
 
@@ -20,15 +17,6 @@ blueprint = create_blueprint("organizations", __name__)
 
 def get_current_organization() -> Organization:
     return db.session.get_one(Organization, get_current_member().organization_id)
-
-
-def limit_invitation_mails(mail_count: int) -> RouteLimit:
-    return limiter.shared_limit(
-        get_settings().invitation_limit_per_organization,
-        scope="invitations",
-        key_func=lambda: str(get_current_member().organization_id),
-        cost=mail_count,
-    )
 
 
 @blueprint.get("/me/memberships", responses={200: schemas.MembershipList})
@@ -94,9 +82,10 @@ def list_members(query: schemas.MemberQuery) -> schemas.MemberPage:
 @requires(Access.ADMIN)
 def invite_member(body: schemas.NewMember) -> tuple[schemas.Member, int]:
     """Invite one email address"""
-    with limit_invitation_mails(1):
-        organization = members.lock_organization(get_current_member())
-        invitations.invite_user(organization.id, body.email, body.role)
+    admin = get_current_member()
+    limit_invitation_mails(admin.organization_id, mail_count=1)
+    organization = members.lock_organization(admin)
+    invitations.invite_user(organization.id, body.email, body.role)
     member = directory.get_member(organization, body.email)
     db.session.commit()
     return member, 201
@@ -106,9 +95,10 @@ def invite_member(body: schemas.NewMember) -> tuple[schemas.Member, int]:
 @requires(Access.ADMIN)
 def invite_members(body: schemas.NewInvitations) -> schemas.InvitationResultList:
     """Invite a list of email addresses, with one result for each"""
-    with limit_invitation_mails(len(body.emails)):
-        organization = members.lock_organization(get_current_member())
-        results = invitations.invite_pasted_emails(organization.id, body.emails, body.role)
+    admin = get_current_member()
+    limit_invitation_mails(admin.organization_id, mail_count=len(body.emails))
+    organization = members.lock_organization(admin)
+    results = invitations.invite_pasted_emails(organization.id, body.emails, body.role)
     db.session.commit()
     return schemas.InvitationResultList(results=results)
 
@@ -117,8 +107,9 @@ def invite_members(body: schemas.NewInvitations) -> schemas.InvitationResultList
 @requires(Access.ADMIN)
 def resend_invitation(path: IdPath) -> None:
     """Mail the invitation of the user `id` again"""
-    with limit_invitation_mails(1):
-        invitations.resend_invitation(members.lock_membership(get_current_member(), path.id))
+    admin = get_current_member()
+    limit_invitation_mails(admin.organization_id, mail_count=1)
+    invitations.resend_invitation(members.lock_membership(admin, path.id))
     db.session.commit()
 
 

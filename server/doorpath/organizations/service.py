@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from doorpath.database import db
@@ -21,6 +21,14 @@ from doorpath.photos.models import Photo, PhotoPurpose
 from doorpath.realtime.events import emit_to_organization
 
 NULLABLE_FIELDS = {"logo_photo_id", "monthly_quota"}
+
+ACTIVE_MEMBERSHIPS_QUERY = (
+    select(Membership)
+    .join(Membership.organization)
+    .options(contains_eager(Membership.organization))
+    .where(Membership.user_id == bindparam("user_id"), Membership.status == MembershipStatus.ACTIVE)
+    .order_by(Organization.name, Organization.id)
+)
 
 
 def create_organization(details: NewOrganization) -> Organization:
@@ -62,12 +70,4 @@ def check_logo(organization_id: UUID, photo_id: UUID) -> None:
 
 
 def list_active_memberships(user_id: UUID) -> list[Membership]:
-    return list(
-        db.session.scalars(
-            select(Membership)
-            .join(Membership.organization)
-            .options(contains_eager(Membership.organization))
-            .where(Membership.user_id == user_id, Membership.status == MembershipStatus.ACTIVE)
-            .order_by(Organization.name, Organization.id)
-        )
-    )
+    return list(db.session.scalars(ACTIVE_MEMBERSHIPS_QUERY, {"user_id": user_id}))

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import time_machine
@@ -105,6 +106,23 @@ def test_requests_are_limited_per_email(request_code, inbox):
 
     assert (response.status_code, response.json["code"]) == (429, "rate_limited")
     assert len(inbox) == 5
+
+
+def test_concurrent_requests_count_against_their_own_email(request_code, monkeypatch):
+    monkeypatch.setattr(send_sign_in_codes, "delay", lambda: None)
+    emails = [f"courier{index}@example.com" for index in range(4)]
+
+    responses = run_concurrently([partial(request_code, email) for email in emails * 5])
+
+    assert {response.status_code for response in responses} == {204}
+    assert {request_code(email).status_code for email in emails} == {429}
+
+
+def test_requests_are_limited_per_ip_address(app, settings, verify_code, monkeypatch):
+    strict_settings = settings.model_copy(update={"sign_in_limit_per_ip": "2 per minute"})
+    monkeypatch.setitem(app.extensions, "settings", strict_settings)
+
+    assert [verify_code("000000").status_code for _ in range(3)] == [400, 400, 429]
 
 
 def test_a_depot_can_sign_in_from_one_ip_address(request_code, monkeypatch):
