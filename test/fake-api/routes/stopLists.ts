@@ -111,11 +111,7 @@ export function addStopListRoutes({database, addRoute}: Router): FakeStopLists {
 
   function toStopList(caller: Caller, list: FakeStopList): Schemas['StopList'] {
     const stops = list.stops.map((stop, index) => {
-      const {distanceMeters: _distance, ...result} = resolveAddress(
-        database,
-        caller,
-        stop.text,
-      ).result;
+      const {result} = resolveAddress(database, caller, stop.text);
       const unitNumber = stop.unitNumber ?? result.unitNumber;
       return {...result, ...stop, unitNumber, order: index + 1};
     });
@@ -216,7 +212,7 @@ export function addStopListRoutes({database, addRoute}: Router): FakeStopLists {
       list.stops = texts.map(text => createStop({text}));
       return list;
     },
-    addStop: (list, text) => void list.stops.push(createStop({text})),
-    remove: list => void deletedIds.add(list.id),
+    addStop: (list, text) => list.stops.push(createStop({text})),
+    remove: list => deletedIds.add(list.id),
   };
 }

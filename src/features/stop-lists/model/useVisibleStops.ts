@@ -1,4 +1,6 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {useCallback, useState} from 'react';
 
 import type {Stop} from '@/entities/stop-list/model/types';
 import {
@@ -9,11 +11,11 @@ import {
 const MIN_COLLAPSED_COUNT = 3;
 
 /** Returns the completed stops that would push the next one off the screen. */
-function findCollapsibleIds(stops: Stop[]): Set<string> {
+function findCollapsibleIds(stops: Stop[]): string[] {
   const nextIndex = stops.findIndex(({status}) => status === 'pending');
-  const earlierStops =
-    nextIndex >= MIN_COLLAPSED_COUNT ? stops.slice(0, nextIndex) : [];
-  return new Set(earlierStops.map(({id}) => id));
+  return nextIndex >= MIN_COLLAPSED_COUNT
+    ? stops.slice(0, nextIndex).map(({id}) => id)
+    : [];
 }
 
 interface VisibleStops {
@@ -22,18 +24,29 @@ interface VisibleStops {
   showAll: () => void;
 }
 
-/** Collapses once, on mount, so that no row vanishes under the user's thumb. */
+/** Collapses only on focus, so that no row vanishes under the user's thumb. */
 export function useVisibleStops(listId: string): VisibleStops {
   const store = useStopListStore();
-  const [collapsedIds, setCollapsedIds] = useState(() =>
-    findCollapsibleIds(store.getList(listId)?.stops ?? []),
+  const [isExpanded, setIsExpanded] = useState(false);
+  const getCollapsibleIds = useCallback(
+    () => findCollapsibleIds(store.getList(listId)?.stops ?? []),
+    [store, listId],
   );
+  const [collapsedIds, setCollapsedIds] = useState(getCollapsibleIds);
+  useFocusEffect(
+    useCallback(
+      () => setCollapsedIds(ids => replaceEqualDeep(ids, getCollapsibleIds())),
+      [getCollapsibleIds],
+    ),
+  );
+
   const selection = useStopLists(lists => {
     const stops = lists.get(listId)?.stops ?? [];
+    const hiddenIds = new Set(isExpanded ? [] : collapsedIds);
     const stopIds = stops
-      .filter(({id, status}) => status === 'pending' || !collapsedIds.has(id))
+      .filter(({id, status}) => status === 'pending' || !hiddenIds.has(id))
       .map(({id}) => id);
     return {stopIds, collapsedCount: stops.length - stopIds.length};
   });
-  return {...selection, showAll: () => setCollapsedIds(new Set())};
+  return {...selection, showAll: () => setIsExpanded(true)};
 }

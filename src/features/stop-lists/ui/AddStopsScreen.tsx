@@ -1,7 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/ui/Button';
+import {IconButton} from '@/components/ui/IconButton';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {TextField} from '@/components/ui/TextField';
 import {MAX_STOP_COUNT} from '@/entities/stop-list/model/limits';
@@ -40,11 +42,19 @@ export function AddStopsScreen({
       ) : (
         <Screen
           {...header}
+          actions={
+            mode === 'search' && (
+              <IconButton
+                variant="header"
+                icon={Check}
+                label={t('common:actions.done')}
+                onPress={model.goBack}
+              />
+            )
+          }
           footer={
-            mode === 'paste' ? (
+            mode === 'paste' && (
               <Button label={t('add.check')} onPress={model.startReview} />
-            ) : (
-              <Button label={t('common:actions.done')} onPress={model.goBack} />
             )
           }>
           <SegmentedControl<AddMode>

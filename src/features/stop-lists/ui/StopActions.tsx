@@ -87,7 +87,7 @@ export function StopActions({
           <Text className="text-muted">
             {caption.filter(Boolean).join(' · ')}
           </Text>
-          {stop.text !== stop.formattedAddress && (
+          {!stop.formattedAddress.startsWith(stop.text) && (
             <Text variant="caption">
               {t('stop.enteredAs', {text: stop.text})}
             </Text>

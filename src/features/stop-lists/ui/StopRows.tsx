@@ -51,11 +51,13 @@ export const StopRows = memo(function StopRowsView({
 
   return (
     <DraggableFlatList
+      // Collapsing rows starts a new list, scrolled to the next stop.
+      key={collapsedCount}
       data={stopIds}
       keyExtractor={getKey}
       renderItem={renderItem}
       onDragEnd={saveOrder}
-      activationDistance={8}
+      activationDistance={20}
       windowSize={7}
       containerStyle={{flex: 1}}
       style={{height: '100%'}}
