@@ -5,10 +5,11 @@ from http import HTTPStatus
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.auth.identity import Member
+from doorpath.buildings.availability import build_member_parameters
 from doorpath.database import db, get_current_time, run_after_commit
 from doorpath.errors import (
     ApiError,
@@ -20,7 +21,7 @@ from doorpath.errors import (
     ValidationFailedError,
 )
 from doorpath.photos import images, storage
-from doorpath.photos.access import IS_REFERENCED, build_is_readable
+from doorpath.photos.access import IS_READABLE_BY_ROLE, IS_REFERENCED
 from doorpath.photos.models import Photo, PhotoPurpose
 from doorpath.photos.schemas import MAX_PHOTO_BYTES, PhotoUpload
 
@@ -30,6 +31,11 @@ DELETION_BATCH_SIZE = 500
 FORMAT_BY_PURPOSE: dict[PhotoPurpose, images.ImageFormat] = {
     PhotoPurpose.PHOTO: "JPEG",
     PhotoPurpose.LOGO: "PNG",
+}
+
+STORAGE_KEY_QUERY_BY_ROLE = {
+    role: select(Photo.storage_key).where(Photo.id == bindparam("photo_id"), is_readable)
+    for role, is_readable in IS_READABLE_BY_ROLE.items()
 }
 
 logger = structlog.get_logger()
@@ -96,9 +102,8 @@ def _encode_upload(upload: PhotoUpload, image_format: images.ImageFormat) -> ima
 
 def get_storage_key(member: Member, photo_id: UUID) -> str:
     """Return the key of a photo that `member` may see. A refusal looks like a missing photo."""
-    storage_key = db.session.scalar(
-        select(Photo.storage_key).where(Photo.id == photo_id, build_is_readable(member))
-    )
+    parameters = {"photo_id": photo_id, **build_member_parameters(member)}
+    storage_key = db.session.connection().scalar(STORAGE_KEY_QUERY_BY_ROLE[member.role], parameters)
     if storage_key is None:
         raise NotFoundError
     return storage_key
@@ -108,8 +113,9 @@ def lock_readable_photos(member: Member, photo_ids: Collection[UUID]) -> None:
     """Check that `member` may see every photo, and keep the clean-up off them until the commit."""
     found_ids = db.session.scalars(
         select(Photo.id)
-        .where(Photo.id.in_(photo_ids), build_is_readable(member))
-        .with_for_update(read=True, key_share=True)
+        .where(Photo.id.in_(photo_ids), IS_READABLE_BY_ROLE[member.role])
+        .with_for_update(read=True, key_share=True),
+        build_member_parameters(member),
     ).all()
     if len(found_ids) < len(photo_ids):
         raise PhotoMissingError
