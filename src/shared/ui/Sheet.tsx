@@ -8,6 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
   useEffect,
+  useId,
   useRef,
   useState,
   type ReactElement,
@@ -45,6 +46,8 @@ interface SheetProps {
 
 export function Sheet(props: SheetProps): ReactElement | null {
   const {isOpen} = props;
+  // The portal host renders all sheets as siblings, so keys must be unique.
+  const sheetId = useId();
   // The last open content stays up during the closing animation.
   const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null);
   // Each opening mounts a new panel, with new state in its children.
@@ -67,7 +70,11 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return (
     visibleProps && (
       <Portal key={panelKey}>
-        <SheetPanel key={panelKey} {...visibleProps} isOpen={isOpen} />
+        <SheetPanel
+          key={`${sheetId}/${panelKey}`}
+          {...visibleProps}
+          isOpen={isOpen}
+        />
       </Portal>
     )
   );

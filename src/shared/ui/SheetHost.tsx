@@ -3,6 +3,7 @@ import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {createRequiredContext} from '../lib/createRequiredContext';
+import {useToast} from './Toast';
 
 /** Counts a sheet as open until the returned function is called. */
 type RegisterOpenSheet = () => () => void;
@@ -15,10 +16,13 @@ export {useRegisterOpenSheet};
 /** Draws sheets above `children`, which screen readers skip while one is open. */
 export function SheetHost({children}: {children: ReactNode}): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const {hideToast} = useToast();
   const registerOpenSheet = useCallback(() => {
+    // A toast would cover the sheet's buttons.
+    hideToast();
     setOpenSheetCount(count => count + 1);
     return () => setOpenSheetCount(count => count - 1);
-  }, []);
+  }, [hideToast]);
   const isCovered = openSheetCount > 0;
 
   return (

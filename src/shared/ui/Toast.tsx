@@ -25,6 +25,7 @@ interface Toast {
 interface ToastControl {
   /** Replaces the toast that is showing. */
   showToast: (toast: Toast) => void;
+  hideToast: () => void;
   /** Keeps toasts above `height` until the returned function is called. */
   reserveBottom: (height: number) => () => void;
 }
@@ -41,6 +42,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const control = useMemo<ToastControl>(
     () => ({
       showToast: setToast,
+      hideToast: () => setToast(null),
       reserveBottom(height) {
         setReservedHeight(height);
         return () => setReservedHeight(0);

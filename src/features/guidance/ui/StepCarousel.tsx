@@ -58,6 +58,7 @@ export function StepCarousel({
           aria-label={t('step', {number: index + 1, count: path.steps.length})}
           className="flex-1">
           <ScrollView
+            className="touch-pan-y"
             contentContainerStyle={{
               flexGrow: 1,
               paddingHorizontal: 16,
