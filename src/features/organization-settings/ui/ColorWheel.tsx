@@ -35,7 +35,11 @@ export function ColorWheel({
   }
 
   return (
-    <View aria-hidden onTouchCancel={endDrag} className="h-56 touch-none">
+    <View
+      aria-hidden
+      testID="color-wheel"
+      onTouchCancel={endDrag}
+      className="h-56 touch-none">
       <ColorPicker
         row
         noSnap

@@ -49,8 +49,8 @@ export function DefaultCenterScreen(): ReactElement {
             </Text>
             <Text variant="caption">
               {t('center.coordinates', {
-                lat: center.lat.toFixed(4),
-                lng: center.lng.toFixed(4),
+                latitude: center.lat.toFixed(4),
+                longitude: center.lng.toFixed(4),
               })}
             </Text>
           </View>

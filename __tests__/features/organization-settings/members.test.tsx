@@ -1,0 +1,167 @@
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
+
+import {addUnlock} from '../../../test/fake-api/factories';
+import {
+  advanceTime,
+  openDrawerItem,
+  pressButton,
+  TestApp,
+  typeText,
+} from '../../../test/TestApp';
+
+function createApp() {
+  const app = new TestApp({
+    role: 'admin',
+    organization: {unlockPolicy: 'quota', monthlyQuota: 5},
+  });
+  const courier = app.addMember('courier', {
+    displayName: 'Ana Ruiz',
+    email: 'ana@example.com',
+  });
+  return {app, courier};
+}
+
+async function openMembers(app: TestApp) {
+  await app.start();
+  await openDrawerItem('Organization');
+  await pressButton(/^Members/);
+}
+
+async function selectRole(name: RegExp) {
+  await fireEvent.press(await screen.findByRole('radio', {name}));
+}
+
+function getRole(app: TestApp, userId: string) {
+  return app.database.memberships.find(item => item.userId === userId)?.role;
+}
+
+function addInvitation(app: TestApp) {
+  app.addMember('courier', {email: 'bo@example.com'});
+  app.api.organization.invitations.push(app.database.memberships.pop()!);
+}
+
+test('shows the unlocks that a courier has used', async () => {
+  const {app, courier} = createApp();
+  addUnlock(app.database, courier.id, app.addBuilding().id);
+
+  await openMembers(app);
+
+  expect(
+    await screen.findByRole('button', {name: /Ana Ruiz/}),
+  ).toHaveTextContent(/Courier · 1 of 5 unlocks used/);
+});
+
+test('search narrows the list', async () => {
+  await openMembers(createApp().app);
+  await screen.findByText('Sam Rivera (you)');
+
+  await typeText('Search by name or email', 'ruiz');
+
+  await waitForElementToBeRemoved(() => screen.queryByText('Sam Rivera (you)'));
+  expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('a search without a match leads back to everyone', async () => {
+  await openMembers(createApp().app);
+  await typeText('Search by name or email', 'zoe');
+  await advanceTime(400);
+
+  await pressButton('Show everyone');
+
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const {app} = createApp();
+  const restoreRoute = app.api.intercept(/organization\/members/, () => ({
+    status: 503,
+    data: {error: 'Try again shortly.', code: 'service_unavailable'},
+  }));
+  await openMembers(app);
+  await screen.findByText('Try again shortly.');
+  restoreRoute();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('sets the role of a member', async () => {
+  const {app, courier} = createApp();
+  await openMembers(app);
+  await pressButton(/Ana Ruiz/);
+
+  await selectRole(/^Contributor/);
+
+  await screen.findByText('Ana Ruiz now has the Contributor role');
+  expect(getRole(app, courier.id)).toBe('contributor');
+});
+
+test('removes a member only after a confirmation', async () => {
+  const {app, courier} = createApp();
+  await openMembers(app);
+  await pressButton(/Ana Ruiz/);
+  await pressButton('Remove member');
+  expect(getRole(app, courier.id)).toBe('courier');
+
+  await pressButton('Yes, remove');
+
+  await screen.findByText('Ana Ruiz was removed');
+  expect(screen.queryByRole('button', {name: /Ana Ruiz/})).toBeNull();
+});
+
+test('resends an invitation', async () => {
+  const {app} = createApp();
+  addInvitation(app);
+  await openMembers(app);
+  await pressButton(/bo@example.com/);
+
+  await pressButton('Resend invitation');
+
+  await screen.findByText('Invitation sent again to bo@example.com');
+  expect(app.api.organization.mailedEmails).toEqual(['bo@example.com']);
+});
+
+test('revokes an invitation', async () => {
+  const {app} = createApp();
+  addInvitation(app);
+  await openMembers(app);
+  await pressButton(/bo@example.com/);
+
+  await pressButton('Revoke invitation');
+  await pressButton('Yes, revoke');
+
+  await screen.findByText('Invitation to bo@example.com revoked');
+  expect(app.api.organization.invitations).toEqual([]);
+});
+
+test('the last admin is told why the role must stay', async () => {
+  await openMembers(createApp().app);
+  await pressButton(/Sam Rivera \(you\)/);
+
+  await selectRole(/^Courier/);
+  await pressButton('Give up admin role');
+
+  expect(
+    await screen.findByText('Make someone else an admin first.'),
+  ).toBeOnTheScreen();
+});
+
+test('an admin who gives up the role loses the admin screens', async () => {
+  const {app} = createApp();
+  app.addMember('admin', {displayName: 'Bo Li'});
+  await openMembers(app);
+  await pressButton(/Sam Rivera \(you\)/);
+
+  await selectRole(/^Courier/);
+  await pressButton('Give up admin role');
+  await advanceTime(1000);
+
+  await pressButton('Open menu');
+  expect(screen.getByRole('button', {name: 'Settings'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Organization'})).toBeNull();
+});

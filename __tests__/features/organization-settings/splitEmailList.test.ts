@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+
+import {splitEmailList} from '@/features/organization-settings/model/splitEmailList';
+
+const expected = ['ana@example.com', 'bo@example.com'];
+
+test.each([
+  ['lines', 'ana@example.com\r\n\r\nbo@example.com\n'],
+  ['commas and spaces', ' ana@example.com,, bo@example.com '],
+  ['a mail header', '"Ruiz, Ana" <ana@example.com>; bo.li <bo@example.com>'],
+  ['spreadsheet rows', 'Ana Ruiz\tana@example.com\t12\nBo Li\tbo@example.com'],
+  ['a sentence', 'Add ana@example.com and (mailto:bo@example.com).'],
+  ['a list with a rule', '- ana@example.com\n---\n- bo@example.com'],
+])('finds the addresses in %s', (_name, text) => {
+  expect(splitEmailList(text)).toEqual(expected);
+});
+
+test('lists an address once, whatever its case', () => {
+  expect(splitEmailList('Ana@example.com ana@example.com')).toEqual([
+    'ana@example.com',
+  ]);
+});
+
+test('keeps an apostrophe and a plus sign', () => {
+  expect(splitEmailList("o'neil+depot@example.com")).toEqual([
+    "o'neil+depot@example.com",
+  ]);
+});
+
+test('keeps an address that lacks its @, so that it is reported', () => {
+  expect(splitEmailList('ana@example.com, bo.example.com')).toEqual([
+    'ana@example.com',
+    'bo.example.com',
+  ]);
+});
+
+test('keeps a line without an address whole, so that it is reported', () => {
+  expect(splitEmailList('Bo Li\nana@example.com')).toEqual([
+    'Bo Li',
+    'ana@example.com',
+  ]);
+});
+
+test('loses no address under any separator', () => {
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(fc.emailAddress()),
+      fc.constantFrom('\n', '\r\n', ', ', ';', '\t', ' '),
+      (emails, separator) => {
+        expect(splitEmailList(emails.join(separator))).toEqual(emails);
+      },
+    ),
+    {seed: 5},
+  );
+});
