@@ -1,9 +1,9 @@
 """Reads of stop lists. Every query is restricted to the member who owns the list."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Row, and_, bindparam, func, select
 
 from doorpath.addresses.schemas import SearchResult
 from doorpath.auth.identity import Member
@@ -13,52 +13,71 @@ from doorpath.stop_lists.errors import StopListDeletedError, StopListNotFoundErr
 from doorpath.stop_lists.matching import match_addresses
 from doorpath.stop_lists.models import Stop, StopList, StopStatus
 
+IS_OWNED = and_(
+    StopList.user_id == bindparam("user_id"),
+    StopList.organization_id == bindparam("organization_id"),
+)
 
-def build_owner_filter(member: Member) -> ColumnElement[bool]:
-    return and_(
-        StopList.user_id == member.user_id, StopList.organization_id == member.organization_id
+_SUMMARIES_QUERY = (
+    select(
+        StopList.id,
+        StopList.name,
+        StopList.created_at,
+        StopList.updated_at,
+        func.count(Stop.id).label("stop_count"),
+        func.count().filter(Stop.status == StopStatus.DONE).label("done_count"),
+        func.count().filter(Stop.status == StopStatus.SKIPPED).label("skipped_count"),
     )
+    .outerjoin(StopList.stops)
+    .where(IS_OWNED, StopList.deleted_at.is_(None))
+    .group_by(StopList.id)
+    .order_by(StopList.created_at.desc(), StopList.id)
+)
+
+# One statement, and so one snapshot. An empty list gives one row whose `id` is null.
+_LIST_QUERY = (
+    select(
+        StopList.name,
+        StopList.created_at,
+        StopList.updated_at,
+        StopList.deleted_at,
+        Stop.id,
+        Stop.original_text,
+        Stop.unit_number,
+        Stop.building_id,
+        Stop.note,
+        Stop.status,
+        Stop.skip_reason,
+        Stop.status_changed_at,
+    )
+    .outerjoin(StopList.stops)
+    .where(IS_OWNED, StopList.id == bindparam("list_id"))
+    .order_by(Stop.order)
+)
 
 
-def select_stop_list(member: Member, list_id: UUID) -> Select[StopList]:
-    return select(StopList).where(build_owner_filter(member), StopList.id == list_id)
-
-
-def require_stop_list(stop_list: StopList | None) -> StopList:
-    if stop_list is None:
-        raise StopListNotFoundError
-    if stop_list.deleted_at is not None:
-        raise StopListDeletedError
-    return stop_list
+def build_owner_parameters(member: Member) -> dict[str, UUID]:
+    """Return the parameters of `IS_OWNED`."""
+    return {"user_id": member.user_id, "organization_id": member.organization_id}
 
 
 def load_summaries(member: Member) -> list[schemas.StopListSummary]:
-    query = (
-        select(
-            StopList.id,
-            StopList.name,
-            StopList.created_at,
-            StopList.updated_at,
-            func.count(Stop.id).label("stop_count"),
-            func.count().filter(Stop.status == StopStatus.DONE).label("done_count"),
-            func.count().filter(Stop.status == StopStatus.SKIPPED).label("skipped_count"),
-        )
-        .outerjoin(StopList.stops)
-        .where(build_owner_filter(member), StopList.deleted_at.is_(None))
-        .group_by(StopList.id)
-        .order_by(StopList.created_at.desc(), StopList.id)
-    )
-    return [schemas.StopListSummary.model_validate(row) for row in db.session.execute(query)]
+    rows = db.session.connection().execute(_SUMMARIES_QUERY, build_owner_parameters(member))
+    return [schemas.StopListSummary.model_validate(row) for row in rows]
 
 
 def load_stop_list(member: Member, list_id: UUID) -> schemas.StopList:
-    """Load the list and its stops in one statement, and so from one snapshot."""
-    query = select_stop_list(member, list_id).options(joinedload(StopList.stops))
-    stop_list = require_stop_list(db.session.scalars(query).unique().one_or_none())
-    stops = stop_list.stops
+    parameters = build_owner_parameters(member) | {"list_id": list_id}
+    rows = db.session.connection().execute(_LIST_QUERY, parameters).all()
+    if not rows:
+        raise StopListNotFoundError
+    stop_list = rows[0]
+    if stop_list.deleted_at is not None:
+        raise StopListDeletedError
+    stops = [row for row in rows if row.id is not None]
     matches = match_addresses(member, [(stop.original_text, stop.building_id) for stop in stops])
     return schemas.StopList(
-        id=stop_list.id,
+        id=list_id,
         name=stop_list.name,
         created_at=stop_list.created_at,
         updated_at=stop_list.updated_at,
@@ -72,7 +91,7 @@ def load_stop_list(member: Member, list_id: UUID) -> schemas.StopList:
     )
 
 
-def _describe_stop(stop: Stop, match: SearchResult, order: int) -> schemas.Stop:
+def _describe_stop(stop: Row[*tuple[Any, ...]], match: SearchResult, order: int) -> schemas.Stop:
     return schemas.Stop(
         id=stop.id,
         order=order,

@@ -34,9 +34,8 @@ def create_stop_list(body: NewStopList) -> tuple[StopList, HTTPStatus]:
     """Create a stop list, or return the list that already has the id"""
     member = get_current_member()
     service.create_stop_list(member, body)
-    stop_list = queries.load_stop_list(member, body.id)
     db.session.commit()
-    return stop_list, HTTPStatus.CREATED
+    return queries.load_stop_list(member, body.id), HTTPStatus.CREATED
 
 
 @blueprint.get("/lists/<uuid:id>", responses={200: StopList})

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.auth.identity import Member
@@ -11,16 +11,35 @@ from doorpath.database import db, get_current_time
 from doorpath.errors import ConflictError
 from doorpath.organizations.models import Membership
 from doorpath.realtime.events import emit_to_members
-from doorpath.stop_lists.errors import ListLimitReachedError
+from doorpath.stop_lists.errors import (
+    ListLimitReachedError,
+    StopListDeletedError,
+    StopListNotFoundError,
+)
 from doorpath.stop_lists.limits import MAX_LIST_COUNT
 from doorpath.stop_lists.models import AppliedMutation, Stop, StopList, StopTombstone
-from doorpath.stop_lists.queries import build_owner_filter, require_stop_list, select_stop_list
+from doorpath.stop_lists.queries import IS_OWNED, build_owner_parameters
 from doorpath.stop_lists.schemas import NewStopList, StopListRename
+
+_LOCK_QUERY = (
+    select(StopList).where(IS_OWNED, StopList.id == bindparam("list_id")).with_for_update()
+)
+_COUNT_QUERY = select(func.count()).where(IS_OWNED, StopList.deleted_at.is_(None))
+_REGISTER_STATEMENT = insert(AppliedMutation).on_conflict_do_nothing().returning(AppliedMutation.id)
+
+
+def _lock_row(member: Member, list_id: UUID) -> StopList | None:
+    return db.session.scalar(_LOCK_QUERY, build_owner_parameters(member) | {"list_id": list_id})
 
 
 def lock_stop_list(member: Member, list_id: UUID) -> StopList:
     """Load the member's list with a row lock, which serializes all changes to it."""
-    return require_stop_list(db.session.scalar(select_stop_list(member, list_id).with_for_update()))
+    stop_list = _lock_row(member, list_id)
+    if stop_list is None:
+        raise StopListNotFoundError
+    if stop_list.deleted_at is not None:
+        raise StopListDeletedError
+    return stop_list
 
 
 def register_mutation(stop_list: StopList, mutation_id: UUID | None) -> bool:
@@ -30,11 +49,8 @@ def register_mutation(stop_list: StopList, mutation_id: UUID | None) -> bool:
     """
     if mutation_id is None:
         return True
-    statement = insert(AppliedMutation).values(list_id=stop_list.id, id=mutation_id)
-    inserted_id = db.session.scalar(
-        statement.on_conflict_do_nothing().returning(AppliedMutation.id)
-    )
-    return inserted_id is not None
+    values = {"list_id": stop_list.id, "id": mutation_id}
+    return db.session.connection().scalar(_REGISTER_STATEMENT, values) is not None
 
 
 def is_latest_change(changed_at: datetime, stored_changed_at: datetime | None) -> bool:
@@ -54,11 +70,9 @@ def create_stop_list(member: Member, new_list: NewStopList) -> None:
         .filter_by(user_id=member.user_id, organization_id=member.organization_id)
         .with_for_update(key_share=True)
     )
-    if db.session.scalar(select_stop_list(member, new_list.id)):
+    if _lock_row(member, new_list.id) is not None:
         return
-    list_count = db.session.execute(
-        select(func.count()).where(build_owner_filter(member), StopList.deleted_at.is_(None))
-    ).scalar_one()
+    list_count = db.session.execute(_COUNT_QUERY, build_owner_parameters(member)).scalar_one()
     if list_count >= MAX_LIST_COUNT:
         raise ListLimitReachedError
     statement = insert(StopList).values(
@@ -82,10 +96,10 @@ def rename_stop_list(member: Member, list_id: UUID, update: StopListRename) -> N
 
 def delete_stop_list(member: Member, list_id: UUID) -> None:
     """Erase the list's content. Its row remains as a tombstone, so no replay recreates it."""
-    stop_list = db.session.scalar(select_stop_list(member, list_id).with_for_update())
-    if stop_list is not None and stop_list.deleted_at is not None:
+    try:
+        stop_list = lock_stop_list(member, list_id)
+    except StopListDeletedError:
         return
-    stop_list = require_stop_list(stop_list)
     for model in (Stop, StopTombstone, AppliedMutation):
         db.session.execute(delete(model).filter_by(list_id=list_id))
     stop_list.name = ""

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from doorpath.auth.identity import Member
 from doorpath.database import db
@@ -23,6 +23,10 @@ from doorpath.stop_lists.service import (
     lock_stop_list,
     publish_change,
     register_mutation,
+)
+
+_STOPS_QUERY = select(Stop).where(
+    Stop.list_id == bindparam("list_id"), Stop.id.in_(bindparam("stop_ids", expanding=True))
 )
 
 
@@ -94,9 +98,7 @@ def delete_stop(member: Member, list_id: UUID, stop_id: UUID) -> None:
 
 def _load_stops(list_id: UUID, stop_ids: Collection[UUID]) -> Sequence[Stop]:
     """Load the stops, leaving out deleted ones. An id that the list never had is an error."""
-    stops = db.session.scalars(
-        select(Stop).where(Stop.list_id == list_id, Stop.id.in_(stop_ids))
-    ).all()
+    stops = db.session.scalars(_STOPS_QUERY, {"list_id": list_id, "stop_ids": stop_ids}).all()
     missing_ids = set(stop_ids) - {stop.id for stop in stops}
     if missing_ids and missing_ids != _load_deleted_ids(list_id, missing_ids):
         raise StopNotFoundError
