@@ -25,7 +25,7 @@ export function SharedImageCard({
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const captions = {
     reading: t('source.reading'),
-    ready: t('source.readOnPhone'),
+    ready: t('source.tapToCompare'),
     unreadable: t('source.tapToView'),
     tooLong: t('source.tapToView'),
   };
@@ -34,7 +34,6 @@ export function SharedImageCard({
     <>
       <Card
         className="flex-row items-center gap-3 p-3 pr-4"
-        accessibilityLabel={t('source.enlarge')}
         onPress={() => setIsEnlarged(true)}>
         <View
           aria-hidden
