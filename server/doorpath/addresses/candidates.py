@@ -8,11 +8,10 @@ from sqlalchemy import (
     Float,
     FromClause,
     Integer,
-    Row,
-    Select,
     SQLColumnExpression,
     Subquery,
     Text,
+    Uuid,
     and_,
     any_,
     bindparam,
@@ -28,7 +27,14 @@ from sqlalchemy.orm import aliased
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.models import StreetSection, StreetTerm
-from doorpath.addresses.sql import MAX_CHARACTER, build_distance, build_record_set, inline_number
+from doorpath.addresses.sql import (
+    MAX_CHARACTER,
+    AnyRow,
+    AnySelect,
+    build_distance,
+    build_record_set,
+    inline_number,
+)
 from doorpath.auth.identity import Member
 from doorpath.buildings.availability import build_member_parameters, select_with_availability
 from doorpath.buildings.models import Building, Marker, MarkerType
@@ -45,7 +51,7 @@ UNKNOWN_DISTANCE_METERS = 20_000
 UNNAMED_LOCALITY_COST = 2
 OTHER_NUMBER_COST = 4
 
-_ORGANIZATION_ID = bindparam("organization_id")
+_ORGANIZATION_ID = bindparam("organization_id", type_=Uuid)
 _END_OF_RANGE = literal_column(f"'{MAX_CHARACTER}'", Text)
 _END_OF_NUMBER_RANGE = literal_column("'0'", Text)
 # OFFSET keeps a lateral subquery an index lookup per row, whatever the table statistics say.
@@ -134,7 +140,7 @@ def _select_sections(*, by_postcode: bool, limit: int) -> Subquery:
     )
 
 
-def _select_records(sections: FromClause) -> Select[Any]:
+def _select_records(sections: FromClause) -> AnySelect:
     """Select the buildings of `sections`, with the columns that `comparison.py` reads."""
     building = _BUILDING
     is_door = Marker.type == literal_column(f"'{MarkerType.DOOR}'")
@@ -156,7 +162,7 @@ def _select_records(sections: FromClause) -> Select[Any]:
     ).where(building.street_section_id == sections.c.id)
 
 
-def _build_building_query(*, by_postcode: bool, by_number: bool) -> Select[Any]:
+def _build_building_query(*, by_postcode: bool, by_number: bool) -> AnySelect:
     """Keep the SQL under 4,096 bytes: psycopg parses a longer statement on every execution."""
     limit = MAX_SECTIONS if by_number else MAX_LISTED_SECTIONS
     sections = _select_sections(by_postcode=by_postcode, limit=limit)
@@ -179,7 +185,7 @@ def _build_building_query(*, by_postcode: bool, by_number: bool) -> Select[Any]:
     )
 
 
-def _build_exact_query() -> Select[Any]:
+def _build_exact_query() -> AnySelect:
     lookups = build_record_set("lookups", street_key=Text, number_key=Text)
     sections = StreetSection.__table__.alias("s")
     records = (
@@ -198,7 +204,7 @@ def _build_exact_query() -> Select[Any]:
     )
 
 
-def _build_street_name_query() -> Select[Any]:
+def _build_street_name_query() -> AnySelect:
     prefixes = build_record_set("prefixes", prefix=Text, is_nearby=Integer)
     terms = (
         select(StreetTerm.street)
@@ -235,7 +241,7 @@ _CITY_QUERY = select(_CITIES.c.city_key).where(
 )
 
 
-def _fetch_rows(query: Select[Any], member: Member, **parameters: object) -> Sequence[Row[Any]]:
+def _fetch_rows(query: AnySelect, member: Member, **parameters: object) -> Sequence[AnyRow]:
     return (
         db.session.connection().execute(query, build_member_parameters(member) | parameters).all()
     )
@@ -243,7 +249,7 @@ def _fetch_rows(query: Select[Any], member: Member, **parameters: object) -> Seq
 
 def fetch_buildings(
     member: Member, lookups: list[StreetLookup], preferences: Preferences, by_postcode: bool = False
-) -> Sequence[Row[Any]]:
+) -> Sequence[AnyRow]:
     """Fetch the best buildings of `lookups`, which either all have a base number or none has.
 
     With `by_postcode`, each `street_key` is the prefix of a postcode key instead.
@@ -263,7 +269,7 @@ def fetch_buildings(
     )
 
 
-def fetch_exact_buildings(member: Member, keys: Iterable[tuple[str, str]]) -> Sequence[Row[Any]]:
+def fetch_exact_buildings(member: Member, keys: Iterable[tuple[str, str]]) -> Sequence[AnyRow]:
     """Fetch every building that has one of the (street key, number key) pairs."""
     lookups = [{"street_key": street, "number_key": number} for street, number in keys]
     return _fetch_rows(_EXACT_QUERY, member, lookups=lookups)

@@ -1,14 +1,13 @@
 """How well a stored building fits one reading of typed text. Search and matching share this."""
 
 from enum import IntEnum
-from typing import Any, NamedTuple
-
-from sqlalchemy import Row
+from typing import NamedTuple
 
 from doorpath.addresses.house_numbers import HouseNumber
 from doorpath.addresses.locality import LocalityFit, TypedLocality, compare_locality, is_city_named
 from doorpath.addresses.normalization import Word
 from doorpath.addresses.parser import ParsedAddress, Reading
+from doorpath.addresses.sql import AnyRow
 from doorpath.addresses.units import is_unit_listed
 from doorpath.addresses.vocabulary import DIRECTIONS, LEGAL_FORMS
 
@@ -54,7 +53,7 @@ class Comparison(NamedTuple):
         )
 
 
-def _compare_number(numbers: list[HouseNumber], row: Row[Any]) -> tuple[NumberFit, str | None]:
+def _compare_number(numbers: list[HouseNumber], row: AnyRow) -> tuple[NumberFit, str | None]:
     if not numbers:
         return NumberFit.EXACT, None
     number = next((number for number in numbers if number.key == row.number_key), None)
@@ -110,7 +109,7 @@ def _check_boundary(reading: Reading, locality: TypedLocality, city_key: str) ->
 
 
 def compare_record(
-    parsed: ParsedAddress, reading: Reading, locality: TypedLocality, row: Row[Any]
+    parsed: ParsedAddress, reading: Reading, locality: TypedLocality, row: AnyRow
 ) -> Comparison:
     """Compare `row`, a building from `candidates.py`, in everything but the street name."""
     number_fit, implied_unit = _compare_number(reading.layout.numbers, row)

@@ -57,7 +57,9 @@ def _continues_number(text: str, previous: Token, token: Token) -> bool:
         if "," in token.separator:
             return value in BLOCK_SUFFIXES
         is_elided = text.startswith(("'", "’"), token.end)
-        return (len(value) == 1 and not is_elided) or value in CANONICAL_NUMBER_SUFFIXES
+        is_lettered_block = len(value) == 2 and value.startswith("к")  # "21 кБ"
+        is_letter = len(value) == 1 and not is_elided
+        return is_letter or is_lettered_block or value in CANONICAL_NUMBER_SUFFIXES
     if _SPLIT_POSTCODE_PATTERN.match(text, token.start):
         return False
     if token.separator == ", " and text.startswith(" ", token.end):

@@ -2,9 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from typing import Any, NamedTuple
-
-from sqlalchemy import Row
+from typing import NamedTuple
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.candidates import fetch_exact_buildings, fetch_known_cities
@@ -14,13 +12,14 @@ from doorpath.addresses.parser import ParsedAddress, Reading, parse_address
 from doorpath.addresses.parts import extract_parts
 from doorpath.addresses.results import build_building_result, build_typed_result
 from doorpath.addresses.schemas import AddressParts, ResolvedAddress
+from doorpath.addresses.sql import AnyRow
 from doorpath.auth.identity import Member
 
-RowsByKey = dict[tuple[str, str], list[Row[Any]]]
+RowsByKey = dict[tuple[str, str], list[AnyRow]]
 
 
 class Match(NamedTuple):
-    row: Row[Any]
+    row: AnyRow
     reading: Reading
     comparison: Comparison
 

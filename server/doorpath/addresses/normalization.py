@@ -26,7 +26,7 @@ MAX_KEY_LENGTH = 200
 # `\w` excludes combining marks, which are part of a word in South and Southeast Asian scripts.
 _MARK = r"[\u0300-\u036f\u0900-\u0963\u0970-\u0edf\u102b-\u103e\u17b6-\u17d3]"
 _LETTER = rf"(?:[^\W\d_]|(?!\d){_MARK})"
-_ORDINAL = rf"\d+(?:st|nd|rd|th|er|[eè]re|[eè]me|-?(?:й|я|ая|ый|го))(?!{_LETTER})"
+_ORDINAL = rf"\d+(?:st|nd|rd|th|er|[eè]re|[eè]me|-?(?:й|я|ая|ый|го)|-ya?)(?!{_LETTER})"
 _TOKEN_PATTERN = re.compile(rf"{_ORDINAL}|\d+|{_LETTER}+", re.IGNORECASE)
 _DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
 _UMLAUT_DIGRAPH_PATTERN = re.compile(r"(?<=[aou])e+")

@@ -1,9 +1,6 @@
 """Search by postcode: alone, unfinished, with its city, or with a house number."""
 
 import re
-from typing import Any
-
-from sqlalchemy import Row
 
 from doorpath.addresses.address import MIN_POSTCODE_PREFIX_LENGTH, Position, is_same_city
 from doorpath.addresses.candidates import Preferences, StreetLookup, fetch_buildings
@@ -15,6 +12,7 @@ from doorpath.addresses.normalization import (
     normalize_postcode,
 )
 from doorpath.addresses.parser import ParsedAddress
+from doorpath.addresses.sql import AnyRow
 from doorpath.auth.identity import Member
 
 _UNFINISHED_POSTCODE_PATTERN = re.compile(r"[a-z]{0,2}\d[a-z\d]{0,4}(?:[ -][a-z\d]{1,2})?", re.I)
@@ -30,7 +28,7 @@ def _split_postcode(parsed: ParsedAddress) -> tuple[str, str]:
     return match[0], parsed.text[match.end() :].strip(", ")
 
 
-def search_postcode(member: Member, parsed: ParsedAddress, origin: Position) -> list[Row[Any]]:
+def search_postcode(member: Member, parsed: ParsedAddress, origin: Position) -> list[AnyRow]:
     postcode, remainder = _split_postcode(parsed)
     postcode_key = normalize_postcode(postcode)
     if len(postcode_key) < MIN_POSTCODE_PREFIX_LENGTH:

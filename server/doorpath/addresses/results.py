@@ -1,20 +1,18 @@
 """Builds the `SearchResult` of a stored building and of an address as typed."""
 
 from collections.abc import Iterable
-from typing import Any
 from uuid import UUID
-
-from sqlalchemy import Row
 
 from doorpath.addresses.address import Position, create_position, measure_distance
 from doorpath.addresses.schemas import SearchResult
+from doorpath.addresses.sql import AnyRow
 from doorpath.auth.identity import Member
 from doorpath.buildings.availability import fetch_availability_rows, read_availability
 from doorpath.buildings.schemas import Availability
 
 
 def build_building_result(
-    member: Member, row: Row[Any], unit: str | None, position: Position | None
+    member: Member, row: AnyRow, unit: str | None, position: Position | None
 ) -> SearchResult:
     availability = read_availability(member, row)
     distance = measure_distance(position, create_position(row.lat, row.lng))

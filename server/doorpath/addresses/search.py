@@ -1,8 +1,6 @@
 """Address search. The street is first looked up as typed, and by similarity only if needed."""
 
-from typing import Any, NamedTuple
-
-from sqlalchemy import Row
+from typing import NamedTuple
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.candidates import (
@@ -24,6 +22,7 @@ from doorpath.addresses.parts import extract_parts
 from doorpath.addresses.postcode_search import search_postcode
 from doorpath.addresses.results import build_building_result, build_typed_result
 from doorpath.addresses.schemas import SearchResult
+from doorpath.addresses.sql import AnyRow
 from doorpath.addresses.street_matches import (
     StreetMatch,
     find_similar_streets,
@@ -49,6 +48,7 @@ LOCALITY_COSTS = {
 BOUNDARY_COSTS = {Boundary.CLEAR: 0.0, Boundary.UNCLEAR: 0.6, Boundary.INSIDE_NAME: 1.7}
 COST_PER_PLAUSIBILITY = 0.15
 MAX_LAYOUT_COST = 0.6
+LEADING_TEXT_COST = 0.1
 # A record whose street costs more than this is listed after the address as typed.
 MAX_LIKELY_STREET_COST = 1.65
 # The distance cost of about 15 km. Beyond it, a similar name nearby can beat an exact match.
@@ -56,7 +56,7 @@ MAX_CONCLUSIVE_DISTANCE_COST = 0.3
 
 
 class Candidate(NamedTuple):
-    row: Row[Any]
+    row: AnyRow
     comparison: Comparison
     street_cost: float
     is_street_as_typed: bool
@@ -119,7 +119,8 @@ class _StreetSearch:
     def _rate_street(self, match: StreetMatch) -> float:
         best_plausibility = self.parsed.readings[0].layout.plausibility
         shortfall = best_plausibility - match.reading.layout.plausibility
-        return match.cost + min(COST_PER_PLAUSIBILITY * shortfall, MAX_LAYOUT_COST)
+        layout_cost = min(COST_PER_PLAUSIBILITY * shortfall, MAX_LAYOUT_COST)
+        return match.cost + layout_cost + LEADING_TEXT_COST * bool(match.reading.leading)
 
     def _build_lookups(self, matches: list[StreetMatch]) -> list[tuple[StreetLookup, StreetMatch]]:
         lookups = []
@@ -150,7 +151,7 @@ class _StreetSearch:
         )
         return [self._build_candidate(lookups[row.lookup_index][1], row) for row in rows]
 
-    def _build_candidate(self, match: StreetMatch, row: Row[Any]) -> Candidate:
+    def _build_candidate(self, match: StreetMatch, row: AnyRow) -> Candidate:
         reading = match.reading
         comparison = compare_record(self.parsed, reading, self.localities[reading], row)
         street_cost = self._rate_street(match) + BOUNDARY_COSTS[comparison.boundary]

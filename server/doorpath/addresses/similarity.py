@@ -45,7 +45,10 @@ def _differs_by_typo(typed: str, stored: str) -> bool:
 def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
     """Compare words whose canonical forms differ. Numbers have no typos: 12th is not 13th."""
     if typed.folded[0].isdigit():
-        return None
+        is_unfinished_year = (
+            is_last and len(typed.folded) == 3 and stored.folded[:-1] == typed.folded
+        )
+        return UNFINISHED_WORD_COST if is_unfinished_year else None
     spellings = _list_spellings(stored)
     is_prefix = any(spelling.startswith(typed.folded) for spelling in spellings) or (
         typed.canonical not in SPELLINGS and stored.canonical.startswith(typed.canonical)

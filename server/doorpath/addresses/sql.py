@@ -3,9 +3,12 @@
 from collections.abc import Iterable, Sequence
 from typing import Any
 
+import psycopg
 from sqlalchemy import (
     ColumnElement,
     Float,
+    Row,
+    Select,
     SQLColumnExpression,
     TableValuedAlias,
     Text,
@@ -25,6 +28,9 @@ from sqlalchemy.types import TypeEngine
 
 from doorpath.addresses.address import METERS_PER_DEGREE
 from doorpath.database import Base, db
+
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 # Sorts after every other character in the "C" collation.
 MAX_CHARACTER = "\U0010ffff"
@@ -67,8 +73,10 @@ def build_distance(
 
 def copy_rows(model: type[Base], columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
     """Insert `rows` in the session's transaction with COPY, which SQLAlchemy does not offer."""
+    connection = db.session.connection().connection.driver_connection
+    assert isinstance(connection, psycopg.Connection)
     with (
-        db.session.connection().connection.cursor() as cursor,
+        connection.cursor() as cursor,
         cursor.copy(f"COPY {model.__tablename__} ({', '.join(columns)}) FROM STDIN") as copy,
     ):
         for row in rows:

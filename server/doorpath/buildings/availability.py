@@ -2,15 +2,15 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import FromClause, Row, Select, bindparam, func, select, true
+from sqlalchemy import FromClause, bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from doorpath.addresses.address import METERS_PER_DEGREE
 from doorpath.addresses.models import StreetSection
-from doorpath.addresses.sql import build_distance, inline_number
+from doorpath.addresses.sql import AnyRow, AnySelect, build_distance, inline_number
 from doorpath.auth.identity import Member
 from doorpath.buildings.models import IS_AVAILABLE, Building, Unlock
 from doorpath.buildings.schemas import Availability
@@ -31,7 +31,7 @@ class BuildingAvailability(NamedTuple):
 NO_DATA = BuildingAvailability(Availability.NO_DATA)
 
 
-def select_with_availability(records: FromClause) -> Select[Any]:
+def select_with_availability(records: FromClause) -> AnySelect:
     """Select `records` together with the columns that `read_availability` needs.
 
     An address has the directions of an available building within 25 m that has the same house
@@ -80,7 +80,7 @@ def build_member_parameters(member: Member) -> dict[str, object]:
     }
 
 
-def read_availability(member: Member, row: Row[Any]) -> BuildingAvailability:
+def read_availability(member: Member, row: AnyRow) -> BuildingAvailability:
     """Interpret a row of `select_with_availability`."""
     if row.directions_building_id is None:
         return NO_DATA
@@ -111,7 +111,7 @@ _AVAILABILITY_QUERY = select_with_availability(
 )
 
 
-def fetch_availability_rows(member: Member, building_ids: Iterable[UUID]) -> Sequence[Row[Any]]:
+def fetch_availability_rows(member: Member, building_ids: Iterable[UUID]) -> Sequence[AnyRow]:
     """Fetch those of `building_ids` that belong to the member's organization, in one query."""
     parameters = build_member_parameters(member) | {"building_ids": list(building_ids)}
     return db.session.execute(_AVAILABILITY_QUERY, parameters).all()

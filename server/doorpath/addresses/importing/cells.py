@@ -40,6 +40,7 @@ _DATE_PATTERN = re.compile(
     r"|\d\d?(-|\. )(jan|feb|mar|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)",
     re.IGNORECASE,
 )
+_REMARK_PATTERN = re.compile(r"(?<=\w), ?[^\W\d]{4,}\D*$")
 _DATE_MESSAGE = "is a date; format the column as text and enter the value again"
 
 
@@ -84,13 +85,13 @@ def check_street(street: str, field: str) -> str:
 
 
 def read_house_number(number: str, suffix: str, field: str) -> str:
-    """Return the house number with its suffix and without a unit."""
+    """Return the house number with its suffix and without a unit or a remark such as ", rear"."""
     if _DATE_PATTERN.fullmatch(number):
         raise RowError(f"{number!r} {_DATE_MESSAGE}", field)
     if not any(character.isdigit() for character in normalize_house_number(number)):
         raise RowError(f"{number!r} has no digit" if number else "the number is missing", field)
     separator = "-" if suffix[:1].isdigit() else " " if len(suffix) > 1 else ""
-    return extract_unit(number)[0] + separator + suffix
+    return _REMARK_PATTERN.sub("", extract_unit(number)[0]) + separator + suffix
 
 
 def read_coordinate(value: object, field: str) -> float | None:

@@ -1,32 +1,37 @@
 """Streams a GeoJSON feature collection, or one feature per line, as rows."""
 
-import codecs
 from collections.abc import Iterator
 from pathlib import Path
-from typing import Any
+from typing import Any, TextIO
 
 import ijson
 
 from doorpath.addresses.importing.errors import ImportFileError, RowError
 
+CHUNK_LENGTH = 16_384
 MAX_COLUMN_COUNT = 2000
 
 # These come first, so that the geometry wins over properties with the same names.
 GEOMETRY_COLUMNS = ["lng", "lat"]
 
 
+def _recode_from_start(file: TextIO) -> Any:
+    """Return the text of `file` as the UTF-8 stream that ijson reads."""
+    file.seek(0)
+    return ijson.from_iter(iter(lambda: file.read(CHUNK_LENGTH).encode(), b""))
+
+
 def _read_features(path: Path, encoding: str) -> Iterator[Any]:
-    with path.open("rb") as raw_file:
+    with path.open(encoding=encoding) as file:
         try:
-            file = codecs.EncodedFile(raw_file, "utf_8", encoding)
-            keys = (key for key, _, _ in ijson.parse(file, multiple_values=True))
-            first_key = next((key for key in keys if key in ("features", "geometry")), None)
+            events = ijson.parse(_recode_from_start(file), multiple_values=True)
+            first_key = next((key for key, _, _ in events if key in ("features", "geometry")), None)
             if first_key is None:
                 raise ImportFileError("this JSON is not GeoJSON: it has no features")
-            raw_file.seek(0)
-            file = codecs.EncodedFile(raw_file, "utf_8", encoding)
             prefix = "features.item" if first_key == "features" else ""
-            yield from ijson.items(file, prefix, multiple_values=True, use_float=True)
+            yield from ijson.items(
+                _recode_from_start(file), prefix, multiple_values=True, use_float=True
+            )
         except ijson.JSONError as error:
             reason = str(error).splitlines()[0]
             raise ImportFileError(f"this is not valid JSON ({reason})") from None

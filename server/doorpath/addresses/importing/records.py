@@ -89,7 +89,7 @@ def load_source_records(organization_id: UUID, source_ids: list[str]) -> dict[st
     )
     ids_by_building = defaultdict(list)
     for source_id, building_id in db.session.execute(own_ids.union_all(aliases)):
-        ids_by_building[building_id].append(source_id)
+        ids_by_building[building_id].append(str(source_id))
     records = defaultdict(list)
     for record in _load_records(
         organization_id,

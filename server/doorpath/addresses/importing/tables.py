@@ -118,7 +118,7 @@ def _read_spreadsheet(path: Path, overrides: ColumnOverrides) -> Iterator[Table]
     samples, has_table = [], False
     with CalamineWorkbook.from_path(path) as workbook:
         for sheet_name in workbook.sheet_names:
-            sheet = workbook.get_sheet_by_name(sheet_name)
+            sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
             rows = sheet.iter_rows() if sheet.height else iter(())
             sample = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
             samples += sample

@@ -1,0 +1,39 @@
+import pytest
+from sqlalchemy import select
+
+from doorpath.buildings.models import Building
+from doorpath.database import db
+
+
+@pytest.fixture
+def run_command(app):
+    def run(*arguments):
+        result = app.test_cli_runner().invoke(
+            args=list(map(str, arguments)), catch_exceptions=False
+        )
+        db.session.rollback()
+        db.session.expire_all()
+        return result
+
+    return run
+
+
+@pytest.fixture
+def run_import(run_command, organization, tmp_path):
+    """Write `content` to a file and import it."""
+
+    def run(content, *options, name="addresses.csv", encoding="utf-8"):
+        path = tmp_path / name
+        path.write_bytes(content.encode(encoding) if isinstance(content, str) else content)
+        return run_command("import-addresses", organization.id, path, *options)
+
+    return run
+
+
+@pytest.fixture
+def list_buildings(organization):
+    def list_sorted():
+        query = select(Building).where(Building.organization_id == organization.id)
+        return list(db.session.scalars(query.order_by(Building.formatted_address, Building.lat)))
+
+    return list_sorted
