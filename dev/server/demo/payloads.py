@@ -14,7 +14,7 @@ from ..district.generate import get_houses_by_address
 from ..district.geometry import project_point
 from ..district.houses import House
 from ..district.plan import CITY, POSTCODE
-from .directions import DemoDirections, DemoMarker
+from .directions import DemoDirections, DemoMarker, DemoStep
 from .photos import PhotoLibrary
 
 
@@ -25,11 +25,15 @@ def build_address(house: House) -> Address:
 def build_payload(
     directions: DemoDirections, building_id: UUID, photos: PhotoLibrary
 ) -> ContributionPayload:
-    """Marker ids follow from labels and step ids from `order`, so they survive an edit."""
+    """Ids follow from marker labels and step kinds, so they survive an edit."""
     house = get_houses_by_address()[directions.address]
 
     def get_marker_id(marker: DemoMarker) -> UUID:
         return uuid5(building_id, marker.label)
+
+    def get_step_id(step: DemoStep) -> UUID:
+        marker_label = step.marker.label if step.marker else ""
+        return uuid5(building_id, f"{step.kind}/{marker_label}/{type(step.picture).__name__}")
 
     markers = [
         MarkerInput(
@@ -46,7 +50,7 @@ def build_payload(
     ]
     steps = [
         StepInput(
-            id=uuid5(building_id, str(order)),
+            id=get_step_id(step),
             order=order,
             kind=step.kind,
             text=step.text,

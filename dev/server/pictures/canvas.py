@@ -83,10 +83,6 @@ class Canvas:
     def fill_circle(self, center: Point, radius: float, color: str) -> None:
         self.fill_ellipse(center_box(center, radius * 2, radius * 2), color)
 
-    def outline_circle(self, center: Point, radius: float, color: str, width: float) -> None:
-        box = _scale_box(center_box(center, radius * 2, radius * 2))
-        self._draw.ellipse(box, outline=color, width=_scale(width))
-
     def fill_arch(self, box: Box, color: str) -> None:
         """Fill a box whose top is a half circle."""
         left, top, right, bottom = box

@@ -3,12 +3,13 @@
 from dataclasses import dataclass
 from typing import Literal
 
-from PIL import Image, ImageDraw
+from PIL import Image, ImageDraw, ImageOps
 
 LogoShape = Literal["parcel", "leaf"]
 
 LOGO_SIZE = 256
-SUPERSAMPLING = 4
+DRAWING_SIZE = 1024
+TRANSPARENT = "#ffffff00"
 
 
 @dataclass(frozen=True)
@@ -19,21 +20,19 @@ class Logo:
 
 def draw_logo(logo: Logo) -> Image.Image:
     color = logo.color
-    size = LOGO_SIZE * SUPERSAMPLING
-    image = Image.new("RGBA", (size, size), "#ffffff00")
+    image = Image.new("RGBA", (DRAWING_SIZE, DRAWING_SIZE), TRANSPARENT)
     draw = ImageDraw.Draw(image)
-    draw.ellipse((0, 0, size - 1, size - 1), fill="#ffffff")
     if logo.shape == "parcel":
         outline = [(600, 230), (850, 370), (850, 655), (600, 795), (350, 655), (350, 370)]
         draw.polygon(outline, fill=color)
-        draw.line([(340, 365), (600, 510), (860, 365)], "#ffffff", 30, joint="curve")
-        draw.line([(600, 510), (600, 805)], "#ffffff", 30)
+        draw.line([(340, 365), (600, 510), (860, 365)], TRANSPARENT, 30, joint="curve")
+        draw.line([(600, 510), (600, 805)], TRANSPARENT, 30)
         for left, top in ((170, 400), (110, 490), (190, 580)):
             draw.rounded_rectangle((left, top, 305, top + 48), 24, fill=color)
     else:
         draw.rounded_rectangle(
             (260, 250, 780, 770), 258, fill=color, corners=(True, False, True, False)
         )
-        draw.line([(300, 730), (660, 370)], "#ffffff", 34)
-        draw.line([(450, 410), (450, 580), (620, 580)], "#ffffff", 30, joint="curve")
-    return image.reduce(SUPERSAMPLING)
+        draw.line([(300, 730), (660, 370)], TRANSPARENT, 34)
+        draw.line([(450, 410), (450, 580), (620, 580)], TRANSPARENT, 30, joint="curve")
+    return ImageOps.pad(image.crop(image.getbbox()), (LOGO_SIZE, LOGO_SIZE))
