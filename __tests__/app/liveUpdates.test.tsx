@@ -13,6 +13,7 @@ import {
   advanceTime,
   openAddress,
   openDrawerItem,
+  pressButton,
   TestApp,
 } from '../../test/TestApp';
 
@@ -55,6 +56,24 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('a saved building gets a new door code before the courier goes offline', async () => {
+  const app = new TestApp();
+  const building = app.addBuilding();
+  await app.start();
+  await openAddress('Mill Lane 12');
+  await pressButton('Unlock directions');
+  await advanceTime(100);
+  await app.restart();
+
+  building.directions!.markers = [createMarker({accessCode: '7391'})];
+  emitLiveUpdate('building', building.id);
+  await advanceTime(100);
+  await app.device.setOnline(false);
+  await openAddress('Mill Lane 12');
+
+  expect(await screen.findByText('7391')).toBeOnTheScreen();
+});
 
 test('a change of the organization shows at once', async () => {
   const app = new TestApp();
@@ -141,6 +160,7 @@ test('a path prefix of the API goes into the socket’s path', () => {
     ...auth,
     apiUrl: 'https://example.com:8443/api',
     queryClient: createQueryClient(),
+    onBuildingChange: jest.fn(),
   });
   const sockets = getOpenSockets();
   disconnect();

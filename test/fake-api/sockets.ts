@@ -6,7 +6,7 @@ const openSockets = new Set<FakeSocket>();
 export class FakeSocket {
   connected = false;
   active = false;
-  private readonly listeners = new Map<string, Listener>();
+  private readonly listeners = new Map<string, Listener[]>();
 
   constructor(
     readonly url: string,
@@ -16,7 +16,7 @@ export class FakeSocket {
   }
 
   on(event: string, listener: Listener): this {
-    this.listeners.set(event, listener);
+    this.listeners.set(event, [...(this.listeners.get(event) ?? []), listener]);
     return this;
   }
 
@@ -40,7 +40,7 @@ export class FakeSocket {
   }
 
   receive(event: string, argument?: unknown): void {
-    this.listeners.get(event)?.(argument);
+    this.listeners.get(event)?.forEach(listener => listener(argument));
   }
 }
 

@@ -32,6 +32,7 @@ interface LiveUpdateOptions {
   token: string;
   organizationId: string;
   queryClient: QueryClient;
+  onBuildingChange: (buildingId: string) => void;
 }
 
 /**
@@ -43,6 +44,7 @@ export function connectLiveUpdates({
   token,
   organizationId,
   queryClient,
+  onBuildingChange,
 }: LiveUpdateOptions): () => void {
   // Socket.IO would take a path prefix in the URL for a namespace.
   const [, origin, pathPrefix] = /^(.*?\/\/[^/]*)(.*)$/.exec(apiUrl) ?? [];
@@ -75,6 +77,7 @@ export function connectLiveUpdates({
       queryKeys.forEach(queryKey => queryClient.invalidateQueries({queryKey})),
     );
   }
+  socket.on('building', ({id}: {id: string}) => onBuildingChange(id));
   socket.on('connect', () => {
     if (mayHaveMissedEvents) {
       queryClient.invalidateQueries();

@@ -30,12 +30,9 @@ export function ContributionHeading({
   const {t} = useTranslation('contribution');
   const {clock} = useDevice();
   const {title, locality} = splitAddress(formattedAddress);
-  const details = [
-    t(`kinds.${kind}`),
-    authorName,
-    formatAge(createdAt, clock.now()),
-  ];
-  const detailLine = details.filter(Boolean).join(' · ');
+  const kindName = t(`kinds.${kind}`);
+  const age = formatAge(createdAt, clock.now());
+  const byline = authorName ? `${authorName} · ${age}` : age;
 
   return isLarge ? (
     <View className="gap-3">
@@ -48,10 +45,8 @@ export function ContributionHeading({
       <View className="flex-row items-center gap-3">
         <IconTile {...kindAppearances[kind]} />
         <View className="flex-1">
-          <Text className="font-bold">{details[0]}</Text>
-          <Text variant="caption">
-            {details.slice(1).filter(Boolean).join(' · ')}
-          </Text>
+          <Text className="font-bold">{kindName}</Text>
+          <Text variant="caption">{byline}</Text>
         </View>
       </View>
     </View>
@@ -59,10 +54,10 @@ export function ContributionHeading({
     <View className="flex-row items-center gap-3">
       <IconTile {...kindAppearances[kind]} />
       <View className="flex-1">
-        <Text variant="strong" className="font-bold" numberOfLines={2}>
+        <Text variant="strong" className="font-bold">
           {title}
         </Text>
-        <Text variant="caption">{detailLine}</Text>
+        <Text variant="caption">{`${kindName} · ${byline}`}</Text>
       </View>
     </View>
   );

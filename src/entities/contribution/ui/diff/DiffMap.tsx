@@ -11,6 +11,7 @@ import {getMarkerName} from '@/entities/building/model/getMarkerName';
 import {markerIcons} from '@/entities/building/model/icons';
 import {getCoordinates, type Coordinates} from '@/shared/lib/coordinates';
 import {mapColors} from '@/shared/theme/mapColors';
+import palettes from '@/shared/theme/palettes.json';
 import {MapPanel} from '@/shared/ui/map/MapPanel';
 import {MapPin} from '@/shared/ui/map/MapPin';
 
@@ -85,7 +86,7 @@ function DiffPin({name, icon, color, kind, isFormer}: Pin): ReactElement {
     <View className="p-2">
       <MapPin
         icon={icon}
-        color={isFormer ? mapColors.no_data : color}
+        color={isFormer ? palettes.light.border : color}
         label={change ? t('diff.pin', {name, change}) : name}
       />
       {appearance && (
