@@ -2,6 +2,7 @@
 
 import logging
 import re
+import sys
 import time
 import traceback
 from uuid import uuid4
@@ -46,17 +47,16 @@ def configure_logging(level: str) -> None:
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.ExceptionRenderer(format_exception),
     ]
+    renderer = structlog.processors.JSONRenderer()
     structlog.configure(
-        processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*shared_processors, renderer],
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         wrapper_class=structlog.make_filtering_bound_logger(level),
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler()
     handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=shared_processors, processor=structlog.processors.JSONRenderer()
-        )
+        structlog.stdlib.ProcessorFormatter(foreign_pre_chain=shared_processors, processor=renderer)
     )
     logging.basicConfig(level=level, handlers=[handler])
 
