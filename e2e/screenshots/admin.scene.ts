@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 
 import {expect, scene} from '../support/scene';
 
@@ -14,7 +14,15 @@ scene('members', async ({capture, device, page, organization}) => {
   await openOrganization(page);
   await capture('organization');
 
+  const heldRoutes: Route[] = [];
+  await page.route(
+    '**/api/organization/members*',
+    route => void heldRoutes.push(route),
+    {times: 1},
+  );
   await page.getByRole('button', {name: /^Members/}).click();
+  await capture('members-loading');
+  await heldRoutes[0]!.continue();
   await expect(page.getByText('Daniel Osei')).toBeVisible();
   await capture('members');
 
@@ -22,6 +30,8 @@ scene('members', async ({capture, device, page, organization}) => {
   await capture('member');
   await page.getByRole('button', {name: 'Remove member'}).click();
   await capture('member-removal');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+  await expect(page.getByRole('dialog', {name: /^Remove/})).toBeHidden();
   await page.getByRole('button', {name: 'Close'}).click();
 
   await page.getByRole('searchbox', {name: /name or email/}).fill('kai');
@@ -91,7 +101,7 @@ scene('branding', async ({capture, device, page, organization}) => {
   await page
     .getByRole('textbox', {name: 'Organization name'})
     .fill('Swift Parcel and Furniture Logistics, Northern Region');
-  await capture('branding-logo');
+  await capture('branding-name');
 });
 
 scene('default centre', async ({capture, device, page, organization}) => {

@@ -13,7 +13,7 @@ import {useToast} from '@/shared/ui/Toast';
 type Role = Schemas['Role'];
 
 /** The actions that ask first. Each names its group of strings. */
-export type Confirmation = 'remove' | 'revoke' | 'leave' | 'demoteSelf';
+type Confirmation = 'remove' | 'revoke' | 'leave' | 'demoteSelf';
 
 interface MemberActions {
   role: Role;
@@ -51,6 +51,7 @@ export function useMemberActions(
   function finishWith(request: Promise<unknown>, message: string): void {
     setError(null);
     request.then(() => {
+      setConfirmation(null);
       onDone();
       showToast({message});
     }, setError);

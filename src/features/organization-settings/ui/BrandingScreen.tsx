@@ -26,43 +26,37 @@ export function BrandingScreen(): ReactElement {
       <ScrollView
         scrollEnabled={!isWheelDragging}
         keyboardShouldPersistTaps="handled">
-        <View className="gap-5 p-4">
+        <View className="gap-4 p-4">
           <Section title={t('branding.preview')}>
             <BrandingPreview branding={form.preview} />
+            <LogoRow
+              hasLogo={form.preview.logoPhotoId !== null}
+              isUploading={form.isUploadingLogo}
+              error={form.logoError}
+              onPick={form.pickLogo}
+              onRemove={form.removeLogo}
+            />
           </Section>
-          <Section title={t('branding.color')}>
-            <Card className="gap-3">
-              <FormTextField
-                control={form.control}
-                name="primaryColor"
-                label={t('branding.hexLabel')}
-                autoCapitalize="characters"
-                autoCorrect={false}
-              />
-              <ColorWheel
-                color={form.preview.primaryColor}
-                onChange={form.setColor}
-                onDraggingChange={setIsWheelDragging}
-              />
-            </Card>
-          </Section>
-          <Section title={t('branding.identity')}>
-            <Card className="gap-4">
-              <LogoRow
-                hasLogo={form.preview.logoPhotoId !== null}
-                isUploading={form.isUploadingLogo}
-                error={form.logoError}
-                onPick={form.pickLogo}
-                onRemove={form.removeLogo}
-              />
-              <FormTextField
-                control={form.control}
-                name="name"
-                label={t('branding.name')}
-                autoCapitalize="words"
-              />
-            </Card>
-          </Section>
+          <Card className="gap-3">
+            <FormTextField
+              control={form.control}
+              name="primaryColor"
+              label={t('branding.hexLabel')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <ColorWheel
+              color={form.preview.primaryColor}
+              onChange={form.setColor}
+              onDraggingChange={setIsWheelDragging}
+            />
+          </Card>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('branding.name')}
+            autoCapitalize="words"
+          />
         </View>
       </ScrollView>
     </Screen>

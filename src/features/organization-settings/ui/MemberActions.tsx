@@ -8,6 +8,7 @@ import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {getErrorMessage} from '@/shared/api/ApiError';
 import type {Schemas} from '@/shared/api/types';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Notice} from '@/shared/ui/Notice';
 
 import {useMemberActions} from '../model/useMemberActions';
@@ -19,42 +20,14 @@ interface MemberActionsProps {
   onDone: () => void;
 }
 
-/** The content of a member's sheet. A confirmation replaces it in place. */
 export function MemberActions({
   member,
   onDone,
 }: MemberActionsProps): ReactElement {
-  const {t} = useTranslation(['organizationSettings', 'common']);
+  const {t} = useTranslation('organizationSettings');
   const actions = useMemberActions(member, onDone);
   const {confirmation, error, removal} = actions;
-  const errorNotice = error && (
-    <Notice tone="danger" message={getErrorMessage(error)} />
-  );
-
-  if (confirmation) {
-    return (
-      <>
-        <Text className="text-muted">
-          {t(`member.${confirmation}.message`)}
-        </Text>
-        {errorNotice}
-        <View className="gap-2">
-          <Button
-            variant="danger"
-            className="min-h-14"
-            label={t(`member.${confirmation}.confirm`)}
-            isLoading={actions.isConfirming}
-            onPress={actions.confirm}
-          />
-          <Button
-            variant="secondary"
-            label={t('common:actions.cancel')}
-            onPress={() => actions.setConfirmation(null)}
-          />
-        </View>
-      </>
-    );
-  }
+  const question = confirmation ?? removal;
 
   return (
     <>
@@ -64,7 +37,9 @@ export function MemberActions({
         )}
         <MemberStatus member={member} />
       </View>
-      {errorNotice}
+      {error && !confirmation && (
+        <Notice tone="danger" message={getErrorMessage(error)} />
+      )}
       <RolePicker value={actions.role} onChange={actions.selectRole} />
       <View className="gap-2">
         {member.status === 'invited' && (
@@ -83,6 +58,16 @@ export function MemberActions({
           onPress={() => actions.setConfirmation(removal)}
         />
       </View>
+      <ConfirmSheet
+        isOpen={confirmation !== null}
+        onClose={() => actions.setConfirmation(null)}
+        title={t(`member.${question}.title`, {name: member.displayName})}
+        message={t(`member.${question}.message`)}
+        confirmLabel={t(`member.${question}.confirm`)}
+        isLoading={actions.isConfirming}
+        error={error}
+        onConfirm={actions.confirm}
+      />
     </>
   );
 }
