@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import draftFormat1 from '../../../test/contribution-editor/draftFormat1.json';
 import {
   addDoor,
   addStep,
@@ -57,6 +58,25 @@ describe('a draft', () => {
     expect(app.api.contributions.items).toMatchObject([
       {type: 'edit', baseVersion: 3},
     ]);
+  });
+
+  test('stored in format 1 opens and can be submitted', async () => {
+    const {app} = createContributorApp();
+    app.device.storage.set(
+      `users/${app.user.id}/${app.organization.id}/work/contribution-drafts/${draftFormat1.value.id}`,
+      JSON.stringify(draftFormat1),
+    );
+    await app.start();
+    await openDrawerItem('Add a building');
+
+    await pressButton(/^Elm Grove 4/);
+    await submitDraft();
+
+    expect(getSubmittedPayload(app)).toMatchObject({
+      building: {street: 'Elm Grove', lat: 52.1},
+      markers: [{label: 'Front', accessCode: '4711'}],
+      steps: [{text: 'Ring.', floor: 2}],
+    });
   });
 
   test('is listed after it is kept', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@/entities/building/api/buildingQueries';
 import {useResubmissionSource} from '@/entities/contribution/model/useResubmissionSource';
 import {hasErrorCode} from '@/shared/api/ApiError';
+import {useIsOnline} from '@/shared/lib/useIsOnline';
 import type {
   AddressReference,
   RootStackParams,
@@ -45,6 +46,7 @@ function isDraftFor(
 
 /** Geocodes `address`: by its record, or by matching its text to one. */
 function useAddressSource(address: AddressReference | undefined): DraftSource {
+  const isOnline = useIsOnline();
   const typedText =
     address && !address.buildingId ? [address.formattedAddress] : [];
   const resolution = useResolvedAddresses(typedText);
@@ -54,7 +56,8 @@ function useAddressSource(address: AddressReference | undefined): DraftSource {
   const query = reference?.buildingId ? building : resolution;
 
   function createDraft(): Draft | undefined {
-    if (!reference || query.isFetching || query.isPending) {
+    // Online, a cached building is refreshed first: an edit of an old version conflicts.
+    if (!reference || query.isPending || (query.isFetching && isOnline)) {
       return undefined;
     }
     if (building.data) {

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type {Coordinates} from '@/shared/lib/coordinates';
 
 const COORDINATE_PAIR = /^(-?\d{1,2}(?:\.\d+)?), ?(-?\d{1,3}(?:\.\d+)?)$/;
 
