@@ -35,7 +35,7 @@ _DIGITS_PATTERN = re.compile(r"\d+")
 _BASE_NUMBER_PATTERN = re.compile(r"\D*\d+")
 _LINE_BREAK_PATTERN = re.compile(r"\s*,?\s*[\r\n]\s*")
 _CHARACTER_REPLACEMENTS = str.maketrans(
-    {"½": " 1/2", "⁄": "/", "º": "°", "№": "no ", "、": ",", "،": ","}
+    {"½": " 1/2", "⁄": "/", "º": "°", "№": "No ", "、": ",", "،": ","}
     | dict.fromkeys("‐‑‒–—−", "-")
     | dict.fromkeys(map(chr, [*range(0x20), 0x7F]), " ")
     | dict.fromkeys("\u00ad\u200b\u200e\u200f\u202a\u202c\ufeff")

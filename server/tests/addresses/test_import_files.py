@@ -100,6 +100,12 @@ def test_decodes_a_file_whose_only_accent_comes_late(run_import, list_addresses)
     assert list_addresses()[0] == EXPECTED[0]
 
 
+def test_decodes_utf_8_that_does_not_look_like_prose(run_import, list_addresses):
+    run_import("street,number,note\nSchützenweg,1,\x1b[32m>>|<<\x1b[0m\n")
+
+    assert list_addresses()[0].street == "Schützenweg"
+
+
 def test_reads_a_single_column_with_unquoted_commas(run_import, list_addresses):
     run_import("Address\nLindenhof 5, Flat 2, 01067 Aubach\n")
 
@@ -157,6 +163,8 @@ def test_joins_a_suffix_column_to_the_number(run_import, list_addresses):
         ("a.csv", "street,number,lat,lon\nLindenhof,5,24.94,60.17\n", "are swapped"),
         ("a.csv", CLEAN + '"Lindenhof,5\nLindenhof,6\n', "quotation mark in line 4 is not closed"),
         ("a.csv", "street,number\n", "No row has a valid address"),
+        ("a.csv", CLEAN.encode("utf-16-le"), "UTF-16"),
+        ("a.csv", "street,number\nLindenhof,5\n".encode("utf-16-le"), "UTF-16"),
         ("a.csv", build_workbook(), "ZIP archive"),
         ("a.xlsx", CLEAN, "not a readable .xlsx file"),
         ("a.geojson", COLLECTION[:-20], "not valid JSON"),

@@ -1,6 +1,7 @@
 """Reads delimited text, spreadsheets and GeoJSON as tables with a header."""
 
 import csv
+import math
 import zipfile
 from collections.abc import Iterator, Sequence
 from itertools import chain, islice
@@ -24,6 +25,7 @@ MEGABYTE = 1024 * 1024
 MAX_FILE_BYTES = 300 * MEGABYTE
 MAX_ROW_COUNT = 2_000_000
 
+CODECS = {"utf_16": "utf_16", "utf_8": "utf_8_sig", "cp1252": "cp1252"}
 DELIMITERS = ",;\t|"
 SPREADSHEET_SUFFIXES = {".xlsx", ".xlsm", ".xls", ".ods"}
 GEOJSON_SUFFIXES = {".geojson", ".geojsonl", ".json", ".ndjson"}
@@ -54,12 +56,19 @@ def _check_size(byte_count: int, description: str) -> None:
 
 
 def _detect_encoding(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0
-    ).best()
-    if match is None:
-        raise ImportFileError("this is not UTF-8, UTF-16 or Windows-1252 text; save it as UTF-8")
-    return "utf_8_sig" if match.encoding == "utf_8" else match.encoding
+    """Return the first of `CODECS` that decodes `content`.
+
+    The library's own ranking rates how much a text looks like prose. On tables it can prefer
+    Windows-1252 for valid UTF-8.
+    """
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=list(CODECS), threshold=math.inf, preemptive_behaviour=False
+    )
+    names = {name for match in matches for name in match.could_be_from_charset}
+    for name, codec in CODECS.items():
+        if name in names:
+            return codec
+    raise ImportFileError("this is not UTF-8, UTF-16 or Windows-1252 text; save it as UTF-8")
 
 
 def _split_rows(file: TextIO, delimiter: str) -> Iterator[Cells | RowError]:
@@ -104,6 +113,8 @@ def _read_delimited(path: Path, overrides: ColumnOverrides) -> Iterator[Table]:
             raise explain_missing_header(widest, overrides)
         delimiter = max(headers, key=lambda d: (len(headers[d].indexes), len(headers[d].names)))
         header = headers[delimiter]
+        if any("\0" in name for name in header.names):
+            raise ImportFileError("this is UTF-16 without a byte order mark; save it as UTF-8")
         if len(header.names) == 1:
             delimiter = "\t"  # The commas in a single column are part of the address.
         rows = islice(_split_rows(file, delimiter), header.row_index + 1, None)
