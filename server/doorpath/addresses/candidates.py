@@ -125,6 +125,7 @@ def _select_sections(*, by_postcode: bool, limit: int) -> Subquery:
     if by_postcode:
         matching = (
             matching.where(_has_prefix(section.postcode_key, lookups.c.key))
+            .where(section.postcode_key != literal_column("''"))
             .order_by(section.postcode_key)
             .limit(inline_number(MAX_SECTIONS))
         )

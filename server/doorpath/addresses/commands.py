@@ -59,7 +59,7 @@ def _read_files(
         click.echo(f"Skipped {description}")
     if unlisted_count := collector.error_count - len(collector.errors):
         click.echo(f"Skipped {unlisted_count:,} more rows")
-    if collector.row_count == 0:
+    if collector.store.row_count == 0:
         raise click.ClickException("No row has a valid address. Nothing was imported.")
     return collector
 
@@ -103,7 +103,7 @@ def import_addresses(
     collector = _read_files(organization, files, columns)
 
     done_count = new_count = updated_count = unchanged_count = 0
-    for plan, row_count in import_rows(organization, collector.rows_by_street, dry_run):
+    for plan, row_count in import_rows(organization, collector.store, dry_run):
         if dry_run:
             for building in plan.new_buildings[: max(PREVIEW_COUNT - new_count, 0)]:
                 click.echo(f"New: {_describe_address(building.address, organization.country)}")
@@ -113,11 +113,11 @@ def import_addresses(
         new_count += len(plan.new_buildings)
         updated_count += len(plan.updates)
         unchanged_count += plan.unchanged_count
-        report_progress(f"{done_count:,} of {collector.row_count:,} rows")
+        report_progress(f"{done_count:,} of {collector.store.row_count:,} rows")
     if not dry_run and new_count + updated_count > 0:
         refresh_statistics()
 
-    merged_count = collector.row_count - new_count - updated_count - unchanged_count
+    merged_count = collector.store.row_count - new_count - updated_count - unchanged_count
     click.echo(
         f"{'Dry run, nothing saved' if dry_run else 'Imported'}: {new_count:,} new, "
         f"{updated_count:,} updated and {unchanged_count:,} unchanged buildings; "

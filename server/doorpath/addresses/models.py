@@ -21,17 +21,19 @@ class StreetSection(Base):
 
     __tablename__ = "street_sections"
     __table_args__ = (
+        # No index here serves `organization_id` alone. During a first import the planner has no
+        # statistics, and would choose such an index for lookups that then read every section.
         UniqueConstraint(
-            "organization_id",
             "street_key",
+            "organization_id",
             "cell",
             "postcode_key",
             "city_key",
             name="uq_street_sections_keys",
         ),
         UniqueConstraint("id", "organization_id"),
-        Index(None, "organization_id", "postcode_key"),
-        Index(None, "organization_id", "city_key"),
+        Index(None, "organization_id", "postcode_key", postgresql_where="postcode_key <> ''"),
+        Index(None, "city_key", "organization_id"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

@@ -185,11 +185,11 @@ def test_an_interrupted_import_can_be_run_again(import_rows, list_labels, monkey
 def test_concurrent_imports_create_each_building_once(app, organization, tmp_path, list_buildings):
     path = tmp_path / "addresses.csv"
     path.write_text(HEADER + "".join(f",Lindenhof,{number},,,,,\n" for number in range(1, 51)))
-    rows_by_street = read_rows(organization, path)
+    store = read_rows(organization, path)
 
     def run_import():
         with app.app_context():
-            return list(writing.import_rows(organization, rows_by_street, dry_run=False))
+            return list(writing.import_rows(organization, store, dry_run=False))
 
     run_concurrently([run_import] * 3)
 
@@ -199,4 +199,4 @@ def test_concurrent_imports_create_each_building_once(app, organization, tmp_pat
 def read_rows(organization, path):
     collector = RowCollector(organization, report=lambda _message: None)
     collector.read_file(path, overrides={})
-    return collector.rows_by_street
+    return collector.store

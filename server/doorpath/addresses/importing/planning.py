@@ -1,6 +1,5 @@
 """Decides which imported rows are new buildings, changes to drafts, or already stored."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
@@ -13,7 +12,7 @@ from doorpath.addresses.importing.records import (
     load_source_records,
     load_street_records,
 )
-from doorpath.addresses.importing.rows import SourceRow
+from doorpath.addresses.importing.store import RowStore
 
 # A source id proves little alone, because unrelated files number their rows 1, 2, 3. It gives a
 # draft another address only when the position stays within this distance.
@@ -48,7 +47,7 @@ def _fill_blanks(address: Address, other: Address) -> Address:
     return Address(address.street, address.house_number, postcode, city, located.lat, located.lng)
 
 
-def _merge_rows(rows: list[SourceRow]) -> dict[str, list[ImportedBuilding]]:
+def _merge_rows(rows: list[tuple[Address, str]]) -> dict[str, list[ImportedBuilding]]:
     """Group the rows of one street into buildings, by number key. Earlier rows take precedence."""
     buildings: dict[str, list[ImportedBuilding]] = {}
     for address, source_id in rows:
@@ -72,9 +71,9 @@ def _is_revision(address: Address, stored: Address) -> bool:
 
 
 class Planner:
-    def __init__(self, organization_id: UUID, rows_by_street: Mapping[str, list[SourceRow]]):
+    def __init__(self, organization_id: UUID, store: RowStore) -> None:
         self.organization_id = organization_id
-        self.rows_by_street = rows_by_street
+        self.store = store
         self.has_stored_buildings = has_buildings(organization_id)
         self.revisions: dict[UUID, ImportedBuilding] = {}
 
@@ -83,7 +82,7 @@ class Planner:
         stored = load_street_records(self.organization_id, street_keys)
         unmatched = []
         for street_key in street_keys:
-            for number_key, buildings in _merge_rows(self.rows_by_street[street_key]).items():
+            for number_key, buildings in _merge_rows(self.store.read_street(street_key)).items():
                 records = stored.get((street_key, number_key))
                 if records is None:
                     unmatched += buildings
@@ -129,8 +128,8 @@ class Planner:
         return None
 
     def _is_imported(self, address: Address) -> bool:
-        rows = self.rows_by_street.get(address.street_key, [])
-        return any(is_same_address(row.address, address) for row in rows)
+        rows = self.store.read_street(address.street_key)
+        return any(is_same_address(imported, address) for imported, _ in rows)
 
 
 def _plan_match(plan: Plan, building: ImportedBuilding, record: Record) -> None:

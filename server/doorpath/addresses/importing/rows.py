@@ -1,11 +1,9 @@
-"""Turns the rows of a table into addresses, and collects them by street."""
+"""Turns the rows of a table into addresses with their source ids."""
 
-from collections import defaultdict
 from collections.abc import Callable, Hashable
 from functools import lru_cache
 from operator import itemgetter
 from pathlib import Path
-from typing import NamedTuple
 
 from doorpath.addresses.address import Address, Position, measure_distance
 from doorpath.addresses.importing.cells import (
@@ -18,6 +16,7 @@ from doorpath.addresses.importing.cells import (
 )
 from doorpath.addresses.importing.columns import HEADER_NAMES, ColumnOverrides
 from doorpath.addresses.importing.errors import ImportFileError, RowError
+from doorpath.addresses.importing.store import RowStore
 from doorpath.addresses.importing.tables import Cells, Table, check_row_count, read_tables
 from doorpath.addresses.normalization import CACHE_SIZE
 from doorpath.addresses.parser import parse_address
@@ -28,11 +27,6 @@ MAX_REPORTED_ERRORS = 1000
 # Coordinates count as swapped when they are far from the organization and near it if swapped.
 SWAPPED_NEAR_METERS = 100_000
 SWAPPED_FAR_METERS = 500_000
-
-
-class SourceRow(NamedTuple):
-    address: Address
-    source_id: str
 
 
 class CoordinateRangeError(RowError):
@@ -52,7 +46,7 @@ def _read_position(lat_cell: object, lng_cell: object) -> tuple[float, float] | 
     return lat, lng
 
 
-def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRow]:
+def _create_row_reader(table: Table, country: str) -> Callable[[Cells], tuple[Address, str]]:
     indexes, width = table.header.indexes, len(table.header.names)
     has_components = "street" in indexes
     number_field = "number" if "number" in indexes else "address"
@@ -70,7 +64,7 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRo
         name = check_street(read_text(street, "street"), "street" if has_components else "address")
         return name, read_postcode(postcode, country), read_text(city, "city")
 
-    def read_row(cells: Cells) -> SourceRow:
+    def read_row(cells: Cells) -> tuple[Address, str]:
         if len(cells) > width and not _is_blank(cells[width:]):
             raise RowError(f"it has {len(cells)} cells and the header has {width}")
         street, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
@@ -83,7 +77,7 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], SourceRo
         street, postcode, city = read_street(street, postcode, city)
         lat, lng = _read_position(lat, lng)
         address = Address(street, read_number(number, suffix), postcode, city, lat, lng)
-        return SourceRow(address, read_source_id(source_id))
+        return address, read_source_id(source_id)
 
     return read_row
 
@@ -105,8 +99,7 @@ class RowCollector:
     def __init__(self, organization: Organization, report: Callable[[str], None]) -> None:
         self.organization = organization
         self.report = report
-        self.rows_by_street: dict[str, list[SourceRow]] = defaultdict(list)
-        self.row_count = 0
+        self.store = RowStore()
         self.error_count = 0
         self.errors: list[str] = []
 
@@ -127,7 +120,7 @@ class RowCollector:
             try:
                 if isinstance(cells, RowError):
                     raise cells
-                row = read_row(cells)
+                address, source_id = read_row(cells)
             except RowError as error:
                 out_of_range_count += isinstance(error, CoordinateRangeError)
                 if isinstance(cells, RowError) or not (
@@ -135,13 +128,12 @@ class RowCollector:
                 ):
                     self._add_error(_describe_error(table, row_number, error))
                 continue
-            if row.address.lat is not None:
+            if address.lat is not None:
                 located_count += 1
                 if located_count == 1:
-                    self._check_axis_order(row.address)
-            self.rows_by_street[row.address.street_key].append(row)
-            self.row_count += 1
-            check_row_count(self.row_count)
+                    self._check_axis_order(address)
+            self.store.add_row(address, source_id)
+            check_row_count(self.store.row_count)
         if out_of_range_count > located_count:
             raise ImportFileError(
                 "the coordinates are projected or swapped: most are not WGS 84 degrees. Convert "

@@ -1,8 +1,8 @@
 """Writes import plans, one batch of streets per transaction."""
 
-from collections.abc import Callable, Iterable, Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator
 from concurrent.futures import ThreadPoolExecutor
-from typing import NamedTuple, TypeVar
+from typing import TypeVar
 from uuid import UUID, uuid4
 
 from flask import current_app
@@ -17,7 +17,7 @@ from doorpath.addresses.identity import (
     lock_addresses,
 )
 from doorpath.addresses.importing.planning import ImportedBuilding, Plan, Planner, Update
-from doorpath.addresses.importing.rows import SourceRow
+from doorpath.addresses.importing.store import Batch, RowStore
 from doorpath.addresses.models import SourceIdAlias
 from doorpath.addresses.sql import copy_rows
 from doorpath.addresses.street_index import index_streets
@@ -43,24 +43,6 @@ _COPIED_COLUMNS = (
 
 Item = TypeVar("Item")
 Result = TypeVar("Result")
-
-
-class Batch(NamedTuple):
-    street_keys: list[str]
-    row_count: int
-
-
-def _split_batches(rows_by_street: Mapping[str, list[SourceRow]]) -> Iterator[Batch]:
-    """All rows of a street are in one batch."""
-    street_keys, row_count = [], 0
-    for street_key in sorted(rows_by_street):
-        street_keys.append(street_key)
-        row_count += len(rows_by_street[street_key])
-        if row_count >= BATCH_ROW_COUNT:
-            yield Batch(street_keys, row_count)
-            street_keys, row_count = [], 0
-    if street_keys:
-        yield Batch(street_keys, row_count)
 
 
 def _map_in_transactions(
@@ -141,7 +123,7 @@ def _apply_plan(organization: Organization, plan: Plan) -> None:
 
 
 def import_rows(
-    organization: Organization, rows_by_street: Mapping[str, list[SourceRow]], dry_run: bool
+    organization: Organization, store: RowStore, dry_run: bool
 ) -> Iterator[tuple[Plan, int]]:
     """Commit each batch in its own transaction, and yield its plan and row count.
 
@@ -151,7 +133,7 @@ def import_rows(
     disable_statement_timeout()
     import_lock_id = func.hashtextextended(f"import:{organization.id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(import_lock_id)))
-    planner = Planner(organization.id, rows_by_street)
+    planner = Planner(organization.id, store)
 
     def import_batch(batch: Batch) -> tuple[Plan, int]:
         lock_addresses(organization.id, shared=True)
@@ -160,7 +142,7 @@ def import_rows(
             _apply_plan(organization, plan)
         return plan, batch.row_count
 
-    yield from _map_in_transactions(import_batch, _split_batches(rows_by_street))
+    yield from _map_in_transactions(import_batch, store.split_batches(BATCH_ROW_COUNT))
     db.session.commit()
 
 
