@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {PENDING_SHARE_TTL_MS} from '@/features/share-intake/model/pendingShareStore';
 
-import {advanceTime, TestApp} from '../../../test/TestApp';
+import {advanceTime, pressButton, TestApp} from '../../../test/TestApp';
 
 const TITLE = 'Shared with Doorpath';
 const SHARE = {type: 'text', text: 'Deliver to Mill Lane 12'};
@@ -32,6 +32,19 @@ test('replaces the open share with a new one', async () => {
 
   expect(await screen.findByText('Station Road 4')).toBeOnTheScreen();
   expect(screen.queryByText('Mill Lane 12')).toBeNull();
+});
+
+test('closes the screens of the previous share', async () => {
+  const app = new TestApp();
+  await app.start();
+  await app.device.share(SHARE);
+  await pressButton(/^Mill Lane 12.*No data/);
+  await screen.findByRole('button', {name: 'Drive there'});
+
+  await app.device.share({type: 'text', text: 'Deliver to Station Road 4'});
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Search an address')).toBeOnTheScreen();
 });
 
 test('does not open a handled share again after a restart', async () => {

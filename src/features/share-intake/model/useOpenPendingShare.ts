@@ -12,7 +12,8 @@ export function useOpenPendingShare(): void {
   useEffect(() => {
     const share = pendingShare && takeShare();
     if (share) {
-      navigation.navigate('ShareIntake', {share});
+      // Without `pop`, each share of a round would add screens, with their maps.
+      navigation.navigate('ShareIntake', {share}, {pop: true});
     }
   }, [pendingShare, takeShare, navigation]);
 }

@@ -27,7 +27,9 @@ export function useSharedText({id, content}: Share): SharedText {
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
   });
-  const retry = (): void => void recognition.refetch();
+  const retry = (): void => {
+    recognition.refetch();
+  };
   const text = content.type === 'text' ? content.text : recognition.data;
 
   if (text === undefined) {

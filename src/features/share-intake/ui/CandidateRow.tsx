@@ -35,10 +35,7 @@ export function CandidateRow({
 }: CandidateRowProps): ReactElement {
   const {t} = useTranslation(['shareIntake', 'building']);
   const match = result?.buildingId ? result : undefined;
-  const {title, locality} =
-    status === 'coordinates'
-      ? {title: text, locality: ''}
-      : splitAddress(match?.formattedAddress ?? text);
+  const {title, locality} = splitAddress(match?.formattedAddress ?? text);
   const details = [
     match?.unitNumber && t('building:unit', {unitNumber: match.unitNumber}),
     locality,
