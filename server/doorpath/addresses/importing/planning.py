@@ -1,11 +1,13 @@
 """Decides which imported rows are new buildings, changes to drafts, or already stored."""
 
+from collections import defaultdict
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
 from doorpath.addresses.address import Address, localities_agree, measure_distance
 from doorpath.addresses.identity import is_same_address, select_same_address
+from doorpath.addresses.importing.homonyms import Homonyms
 from doorpath.addresses.importing.records import (
     Record,
     has_buildings,
@@ -49,17 +51,25 @@ def _fill_blanks(address: Address, other: Address) -> Address:
 
 def _merge_rows(rows: list[tuple[Address, str]]) -> dict[str, list[ImportedBuilding]]:
     """Group the rows of one street into buildings, by number key. Earlier rows take precedence."""
-    buildings: dict[str, list[ImportedBuilding]] = {}
+    buildings: dict[str, list[ImportedBuilding]] = defaultdict(list)
     for address, source_id in rows:
-        same_number = buildings.setdefault(address.number_key, [])
-        building = select_same_address(address, same_number) if same_number else None
-        if building is None:
-            same_number.append(ImportedBuilding(address, [source_id] if source_id else []))
+        building = ImportedBuilding(address, [source_id] if source_id else [])
+        buildings[address.number_key].append(building)
+    return {key: _merge_homonyms(items) if items[1:] else items for key, items in buildings.items()}
+
+
+def _merge_homonyms(buildings: list[ImportedBuilding]) -> list[ImportedBuilding]:
+    merged: Homonyms[ImportedBuilding] = Homonyms()
+    for building in buildings:
+        same = merged.find_record(building.address)
+        if same is None:
+            merged.records.append(building)
             continue
-        building.address = _fill_blanks(building.address, address)
-        if source_id:
-            building.source_ids.append(source_id)
-    return buildings
+        same.source_ids += building.source_ids
+        if (address := _fill_blanks(same.address, building.address)) != same.address:
+            same.address = address
+            merged.index_record(same)
+    return merged.records
 
 
 def _is_revision(address: Address, stored: Address) -> bool:
@@ -87,11 +97,11 @@ class Planner:
                 if records is None:
                     unmatched += buildings
                     continue
-                present = [record for record in records if not record.is_former]
+                present = Homonyms(record for record in records if not record.is_former)
+                former = [record for record in records if record.is_former]
                 for building in buildings:
-                    record = select_same_address(building.address, present) or select_same_address(
-                        building.address, records
-                    )
+                    address = building.address
+                    record = present.find_record(address) or select_same_address(address, former)
                     if record is None:
                         unmatched.append(building)
                     else:
