@@ -17,7 +17,7 @@ scene('members', async ({capture, device, page, organization}) => {
   const heldRoutes: Route[] = [];
   await page.route(
     '**/api/organization/members*',
-    route => void heldRoutes.push(route),
+    route => heldRoutes.push(route),
     {times: 1},
   );
   await page.getByRole('button', {name: /^Members/}).click();

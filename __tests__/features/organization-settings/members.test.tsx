@@ -75,6 +75,22 @@ test('a search without a match leads back to everyone', async () => {
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
 });
 
+test('the end of the list requests the next page', async () => {
+  const {app} = createApp();
+  for (let index = 10; index < 70; index++) {
+    app.addMember('courier', {email: `c${index}@example.com`});
+  }
+  await openMembers(app);
+
+  await fireEvent(await screen.findByText('Ana Ruiz'), 'endReached');
+
+  await advanceTime(100);
+  expect(app.api.findRequests(/organization\/members/).at(-1)?.query).toEqual({
+    q: '',
+    cursor: 'c58@example.com',
+  });
+});
+
 test('a failed load can be retried', async () => {
   const {app} = createApp();
   const restoreRoute = app.api.intercept(/organization\/members/, () => ({

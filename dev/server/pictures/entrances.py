@@ -220,11 +220,11 @@ class ParkingBay:
         canvas.draw_line([(70, 670), (70, 300)], "#5a4330", 30)
         draw_foliage(canvas, (60, 190), 200)
         self._draw_van(canvas)
-        canvas.draw_line([(960, 676), (960, 200)], "#6c757f", 12)
-        draw_plate(canvas, center_box((960, 220), 170, 170), "P", 130, ENAMEL_BLUE)
-        canvas.draw_shadow(center_box((960, 356), 250, 76), 5)
-        canvas.fill_box(center_box((960, 356), 250, 76), PAPER, 10)
-        canvas.draw_text((960, 356), self.notice, 30, INK)
+        canvas.draw_line([(890, 676), (890, 200)], "#6c757f", 12)
+        draw_plate(canvas, center_box((890, 220), 170, 170), "P", 130, ENAMEL_BLUE)
+        canvas.draw_shadow(center_box((890, 356), 250, 76), 5)
+        canvas.fill_box(center_box((890, 356), 250, 76), PAPER, 10)
+        canvas.draw_text((890, 356), self.notice, 30, INK)
         return canvas
 
     @staticmethod

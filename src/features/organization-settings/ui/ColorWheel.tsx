@@ -39,7 +39,7 @@ export function ColorWheel({
       aria-hidden
       testID="color-wheel"
       onTouchCancel={endDrag}
-      className="h-56 touch-none">
+      className="h-[200px] touch-none">
       <ColorPicker
         row
         noSnap
