@@ -50,10 +50,16 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("attempt_count >= 0", name=op.f("ck_sign_in_codes_attempt_count")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
-        sa.UniqueConstraint("email", name=op.f("uq_sign_in_codes_email")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_table(
+        "street_terms",
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("street", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("organization_id", "term", "street", name=op.f("pk_street_terms")),
     )
     op.create_table(
         "users",
@@ -86,43 +92,6 @@ def upgrade() -> None:
         ["email"],
         unique=True,
         postgresql_where="deletion_requested_at IS NULL",
-    )
-    op.create_table(
-        "buildings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("organization_id", sa.Uuid(), nullable=False),
-        sa.Column("formatted_address", sa.Text(), nullable=False),
-        sa.Column("street", sa.Text(), nullable=False),
-        sa.Column("house_number", sa.Text(), nullable=False),
-        sa.Column("postcode", sa.Text(), nullable=False),
-        sa.Column("city", sa.Text(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=True),
-        sa.Column("lng", sa.Double(), nullable=True),
-        sa.Column("geocoder_id", sa.Text(), nullable=True),
-        sa.Column("status", sa.Enum("available", "draft", name="buildingstatus"), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("last_verified_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "status = 'draft' OR lat IS NOT NULL",
-            name=op.f("ck_buildings_available_has_coordinates"),
-        ),
-        sa.CheckConstraint(
-            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_buildings_coordinate_pair")
-        ),
-        sa.CheckConstraint(
-            "abs(lat) <= 90 AND abs(lng) <= 180", name=op.f("ck_buildings_coordinates")
-        ),
-        sa.CheckConstraint("version >= 0", name=op.f("ck_buildings_version")),
-        sa.ForeignKeyConstraint(
-            ["organization_id"],
-            ["organizations.id"],
-            name=op.f("fk_buildings_organization_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_buildings")),
-    )
-    op.create_index(
-        op.f("ix_buildings_organization_id"), "buildings", ["organization_id"], unique=False
     )
     op.create_table(
         "memberships",
@@ -200,7 +169,12 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=60), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("name <> ''", name=op.f("ck_stop_lists_name")),
+        sa.Column("name_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("order_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(name = '') = (deleted_at IS NOT NULL)", name=op.f("ck_stop_lists_name")
+        ),
         sa.ForeignKeyConstraint(
             ["organization_id"],
             ["organizations.id"],
@@ -219,6 +193,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "street_sections",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("street_key", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "cell",
+            sa.Text(collation="C"),
+            nullable=False,
+            comment="Empty for addresses without coordinates.",
+        ),
+        sa.Column("postcode_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True, comment="The position of its first building."),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_street_sections_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_street_sections")),
+        sa.UniqueConstraint(
+            "id", "organization_id", name=op.f("uq_street_sections_id_organization_id")
+        ),
+        sa.UniqueConstraint(
+            "street_key",
+            "organization_id",
+            "cell",
+            "postcode_key",
+            "city_key",
+            name="uq_street_sections_keys",
+        ),
+    )
+    op.create_index(
+        op.f("ix_street_sections_city_key_organization_id"),
+        "street_sections",
+        ["city_key", "organization_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_street_sections_organization_id_postcode_key"),
+        "street_sections",
+        ["organization_id", "postcode_key"],
+        unique=False,
+        postgresql_where="postcode_key <> ''",
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -231,6 +252,94 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "buildings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("formatted_address", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("street_section_id", sa.BigInteger(), nullable=False),
+        sa.Column("number_key", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "geocoder_id",
+            sa.Text(collation="C"),
+            nullable=True,
+            comment="The id in the imported file.",
+        ),
+        sa.Column("status", sa.Enum("available", "draft", name="buildingstatus"), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status = 'draft' OR lat IS NOT NULL",
+            name=op.f("ck_buildings_available_has_coordinates"),
+        ),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_buildings_coordinate_pair")
+        ),
+        sa.CheckConstraint(
+            "abs(lat) <= 90 AND abs(lng) <= 180", name=op.f("ck_buildings_coordinates")
+        ),
+        sa.CheckConstraint("version >= 0", name=op.f("ck_buildings_version")),
+        sa.ForeignKeyConstraint(
+            ["street_section_id", "organization_id"],
+            ["street_sections.id", "street_sections.organization_id"],
+            name=op.f("fk_buildings_street_section_id_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_buildings")),
+    )
+    op.create_index(
+        "ix_buildings_available",
+        "buildings",
+        ["organization_id", "number_key", "lat"],
+        unique=False,
+        postgresql_where=sa.text("status = 'available'"),
+    )
+    op.create_index(
+        op.f("ix_buildings_geocoder_id"),
+        "buildings",
+        ["geocoder_id"],
+        unique=False,
+        postgresql_where=sa.text("geocoder_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_buildings_organization_id"), "buildings", ["organization_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_buildings_street_section_id_number_key"),
+        "buildings",
+        ["street_section_id", "number_key"],
+        unique=False,
+    )
+    op.create_table(
+        "stop_list_mutations",
+        sa.Column("list_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["list_id"],
+            ["stop_lists.id"],
+            name=op.f("fk_stop_list_mutations_list_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("list_id", "id", name=op.f("pk_stop_list_mutations")),
+    )
+    op.create_table(
+        "stop_tombstones",
+        sa.Column("list_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["list_id"],
+            ["stop_lists.id"],
+            name=op.f("fk_stop_tombstones_list_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("list_id", "id", name=op.f("pk_stop_tombstones")),
+    )
+    op.create_table(
         "contributions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -241,7 +350,13 @@ def upgrade() -> None:
             sa.Enum("new_building", "edit", "request", name="contributiontype"),
             nullable=False,
         ),
-        sa.Column("base_version", sa.Integer(), nullable=True),
+        sa.Column("formatted_address", sa.Text(), nullable=False),
+        sa.Column(
+            "base_version",
+            sa.Integer(),
+            nullable=False,
+            comment="The building version that the author saw; 0 without directions.",
+        ),
         sa.Column(
             "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
@@ -256,11 +371,27 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
+            "approved_version",
+            sa.Integer(),
+            nullable=True,
+            comment="The building version that the approval created.",
+        ),
+        sa.Column(
             "resolved_at",
             sa.DateTime(timezone=True),
             nullable=True,
             comment="For a request: when a change to its building was approved.",
         ),
+        sa.Column(
+            "typed_address_id",
+            sa.Uuid(),
+            nullable=True,
+            comment="Shared by the requests for one address that has no record.",
+        ),
+        sa.Column("street_key", sa.Text(), nullable=True),
+        sa.Column("number_key", sa.Text(), nullable=True),
+        sa.Column("postcode", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["author_id"],
             ["users.id"],
@@ -286,15 +417,17 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contributions")),
+        sa.UniqueConstraint(
+            "building_id",
+            "approved_version",
+            name=op.f("uq_contributions_building_id_approved_version"),
+        ),
     )
     op.create_index(
         op.f("ix_contributions_author_id_organization_id_created_at"),
         "contributions",
         ["author_id", "organization_id", "created_at"],
         unique=False,
-    )
-    op.create_index(
-        op.f("ix_contributions_building_id"), "contributions", ["building_id"], unique=False
     )
     op.create_index(
         op.f("ix_contributions_organization_id_status_created_at"),
@@ -304,6 +437,48 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contributions_reviewer_id"), "contributions", ["reviewer_id"], unique=False
+    )
+    op.create_index(
+        "ix_contributions_unresolved_requests",
+        "contributions",
+        ["organization_id", "street_key", "number_key"],
+        unique=False,
+        postgresql_where="type = 'request' AND resolved_at IS NULL",
+    )
+    op.create_table(
+        "former_addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("building_id", sa.Uuid(), nullable=False),
+        sa.Column("street_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["building_id"],
+            ["buildings.id"],
+            name=op.f("fk_former_addresses_building_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_former_addresses_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_former_addresses")),
+    )
+    op.create_index(
+        op.f("ix_former_addresses_building_id"), "former_addresses", ["building_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_former_addresses_organization_id_street_key"),
+        "former_addresses",
+        ["organization_id", "street_key"],
+        unique=False,
     )
     op.create_table(
         "markers",
@@ -341,22 +516,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_markers_photo_id"), "markers", ["photo_id"], unique=False)
     op.create_table(
+        "source_id_aliases",
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("building_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["building_id"],
+            ["buildings.id"],
+            name=op.f("fk_source_id_aliases_building_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_source_id_aliases_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "organization_id", "source_id", "building_id", name=op.f("pk_source_id_aliases")
+        ),
+    )
+    op.create_index(
+        op.f("ix_source_id_aliases_building_id"), "source_id_aliases", ["building_id"], unique=False
+    )
+    op.create_table(
         "stops",
         sa.Column("list_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("original_text", sa.Text(), nullable=False),
-        sa.Column("formatted_address", sa.Text(), nullable=False),
         sa.Column("unit_number", sa.Text(), nullable=True),
-        sa.Column("lat", sa.Double(), nullable=True),
-        sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("building_id", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("note_changed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "status", sa.Enum("pending", "done", "skipped", name="stopstatus"), nullable=False
         ),
+        sa.Column("skip_reason", sa.Text(), nullable=True),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_stops_coordinate_pair")),
         sa.ForeignKeyConstraint(
             ["building_id"],
             ["buildings.id"],
@@ -407,6 +604,24 @@ def upgrade() -> None:
         "unlocks",
         ["user_id", "organization_id", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "contribution_photos",
+        sa.Column("contribution_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contribution_id"],
+            ["contributions.id"],
+            name=op.f("fk_contribution_photos_contribution_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_contribution_photos_photo_id")
+        ),
+        sa.PrimaryKeyConstraint("contribution_id", "photo_id", name=op.f("pk_contribution_photos")),
+    )
+    op.create_index(
+        op.f("ix_contribution_photos_photo_id"), "contribution_photos", ["photo_id"], unique=False
     )
     op.create_table(
         "steps",
@@ -478,25 +693,60 @@ def downgrade() -> None:
     op.drop_constraint(op.f("fk_organizations_logo_photo_id"), "organizations", type_="foreignkey")
     op.drop_index(op.f("ix_steps_photo_id"), table_name="steps")
     op.drop_table("steps")
+    op.drop_index(op.f("ix_contribution_photos_photo_id"), table_name="contribution_photos")
+    op.drop_table("contribution_photos")
     op.drop_index(op.f("ix_unlocks_user_id_organization_id_created_at"), table_name="unlocks")
     op.drop_index(op.f("ix_unlocks_user_id_building_id_expires_at"), table_name="unlocks")
     op.drop_index(op.f("ix_unlocks_building_id"), table_name="unlocks")
     op.drop_table("unlocks")
     op.drop_index(op.f("ix_stops_building_id"), table_name="stops")
     op.drop_table("stops")
+    op.drop_index(op.f("ix_source_id_aliases_building_id"), table_name="source_id_aliases")
+    op.drop_table("source_id_aliases")
     op.drop_index(op.f("ix_markers_photo_id"), table_name="markers")
     op.drop_table("markers")
+    op.drop_index(
+        op.f("ix_former_addresses_organization_id_street_key"), table_name="former_addresses"
+    )
+    op.drop_index(op.f("ix_former_addresses_building_id"), table_name="former_addresses")
+    op.drop_table("former_addresses")
+    op.drop_index(
+        "ix_contributions_unresolved_requests",
+        table_name="contributions",
+        postgresql_where="type = 'request' AND resolved_at IS NULL",
+    )
     op.drop_index(op.f("ix_contributions_reviewer_id"), table_name="contributions")
     op.drop_index(
         op.f("ix_contributions_organization_id_status_created_at"), table_name="contributions"
     )
-    op.drop_index(op.f("ix_contributions_building_id"), table_name="contributions")
     op.drop_index(
         op.f("ix_contributions_author_id_organization_id_created_at"), table_name="contributions"
     )
     op.drop_table("contributions")
+    op.drop_table("stop_tombstones")
+    op.drop_table("stop_list_mutations")
+    op.drop_index(op.f("ix_buildings_street_section_id_number_key"), table_name="buildings")
+    op.drop_index(op.f("ix_buildings_organization_id"), table_name="buildings")
+    op.drop_index(
+        op.f("ix_buildings_geocoder_id"),
+        table_name="buildings",
+        postgresql_where=sa.text("geocoder_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_buildings_available",
+        table_name="buildings",
+        postgresql_where=sa.text("status = 'available'"),
+    )
+    op.drop_table("buildings")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_street_sections_organization_id_postcode_key"),
+        table_name="street_sections",
+        postgresql_where="postcode_key <> ''",
+    )
+    op.drop_index(op.f("ix_street_sections_city_key_organization_id"), table_name="street_sections")
+    op.drop_table("street_sections")
     op.drop_index(op.f("ix_stop_lists_user_id_organization_id_created_at"), table_name="stop_lists")
     op.drop_table("stop_lists")
     op.drop_index(op.f("ix_photos_uploaded_by"), table_name="photos")
@@ -514,8 +764,6 @@ def downgrade() -> None:
         postgresql_where="role = 'admin' AND status = 'active'",
     )
     op.drop_table("memberships")
-    op.drop_index(op.f("ix_buildings_organization_id"), table_name="buildings")
-    op.drop_table("buildings")
     op.drop_index(
         op.f("ix_users_email"), table_name="users", postgresql_where="deletion_requested_at IS NULL"
     )
@@ -525,6 +773,8 @@ def downgrade() -> None:
         postgresql_where="deletion_requested_at IS NOT NULL",
     )
     op.drop_table("users")
+    op.drop_table("street_terms")
+    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("organizations")
     for enum_name in (
