@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createNewBuilding,
@@ -127,4 +127,27 @@ test('a lost photo file fails the submission with a reason', async () => {
   expect(
     await screen.findByText('A photo is missing. Add it again.'),
   ).toBeOnTheScreen();
+});
+
+test('a corrected submission replaces the refused one and keeps its photos', async () => {
+  const app = createAppWithQueuedPhotos();
+  const restore = app.api.intercept(/post \/photos/, () => ({
+    status: 422,
+    data: {error: 'The request is not valid', code: 'validation_failed'},
+  }));
+  await app.start();
+  await openDrawerItem('My contributions');
+  await pressButton(/Not sent/);
+  restore();
+
+  await pressButton('Correct and resubmit');
+  await fireEvent.press(await screen.findByRole('tab', {name: /Preview/}));
+  await pressButton('Submit for review');
+
+  expect(
+    await screen.findByRole('button', {name: /Mill Lane 12.*Pending/}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Not sent')).toBeNull();
+  expect(app.api.contributions.photoIds.size).toBe(2);
+  expect(listPhotoFiles(app)).toEqual([]);
 });

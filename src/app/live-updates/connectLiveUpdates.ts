@@ -17,14 +17,14 @@ const MAX_RECONNECTION_DELAY_MS = 30_000;
 /** The empty key matches every query. */
 const EVERY_QUERY: QueryKey = [];
 
-const queryKeysByEvent: Record<string, QueryKey[]> = {
+const getQueryKeysByEvent: Record<string, (id: string) => QueryKey[]> = {
   // A building also decides its neighbours' and stops' availability.
-  building: [buildingKeys.all, stopListKeys.all, contributionKeys.all],
-  contribution: [contributionKeys.all],
-  stop_list: [stopListKeys.all],
+  building: () => [buildingKeys.all, stopListKeys.all, contributionKeys.all],
+  contribution: () => [contributionKeys.all],
+  stop_list: id => [stopListKeys.summaries, stopListKeys.detail(id)],
   // The unlock policy and the role decide what most routes return.
-  organization: [EVERY_QUERY],
-  membership: [EVERY_QUERY],
+  organization: () => [EVERY_QUERY],
+  membership: () => [EVERY_QUERY],
 };
 
 interface LiveUpdateOptions {
@@ -72,9 +72,11 @@ export function connectLiveUpdates({
     retryTimer = setTimeout(reconnectNow, RETRY_AFTER_REFUSAL_MS);
   }
 
-  for (const [event, queryKeys] of Object.entries(queryKeysByEvent)) {
-    socket.on(event, () =>
-      queryKeys.forEach(queryKey => queryClient.invalidateQueries({queryKey})),
+  for (const [event, getQueryKeys] of Object.entries(getQueryKeysByEvent)) {
+    socket.on(event, ({id}: {id: string}) =>
+      getQueryKeys(id).forEach(queryKey =>
+        queryClient.invalidateQueries({queryKey}),
+      ),
     );
   }
   socket.on('building', ({id}: {id: string}) => onBuildingChange(id));
