@@ -34,3 +34,10 @@ test('the exact house number ranks before longer ones', () => {
 test('punctuation alone finds nothing', () => {
   expect(search(['Park Road 1'], '...')).toEqual([]);
 });
+
+test.each([
+  ['a longer house number', 'Mill Lane 1'],
+  ['a postcode', 'Mill Lane 35'],
+])('a house number does not match the start of %s', (_, text) => {
+  expect(search(['Mill Lane 12, 3500 Eastwick'], text)).toEqual([]);
+});

@@ -7,6 +7,7 @@ import {useMemo, type ReactElement} from 'react';
 
 import {selectMember, useSession} from '@/entities/session/model/useSession';
 import {useTheme} from '@/shared/theme/ThemeProvider';
+import {OfflineAnnouncer} from '@/shared/ui/OfflineBanner';
 import {SheetHost} from '@/shared/ui/SheetHost';
 
 import {EntryNavigator} from './EntryNavigator';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
       <SheetHost>
         {isMember ? <MemberNavigator /> : <EntryNavigator />}
       </SheetHost>
+      {isMember && <OfflineAnnouncer />}
     </NavigationContainer>
   );
 }

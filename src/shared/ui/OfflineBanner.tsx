@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 
+import {useAnnouncement} from '../lib/useAnnouncement';
 import {useIsOnline} from '../lib/useIsOnline';
 
 export function OfflineBanner(): ReactElement | null {
@@ -21,4 +22,11 @@ export function OfflineBanner(): ReactElement | null {
       </Text>
     </View>
   );
+}
+
+/** Mounted once for the app, because every open screen has its own banner. */
+export function OfflineAnnouncer(): null {
+  const {t} = useTranslation();
+  useAnnouncement(useIsOnline() ? null : t('offline'));
+  return null;
 }

@@ -1,4 +1,4 @@
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {hasErrorCode} from '@/shared/api/ApiError';
@@ -33,6 +33,13 @@ export interface AddressSearch {
   refetch: () => void;
 }
 
+/** True while the user is still typing or correcting the same address. */
+function isSameSearch(text: string, previousText: string): boolean {
+  return (
+    text.slice(0, MIN_QUERY_LENGTH) === previousText.slice(0, MIN_QUERY_LENGTH)
+  );
+}
+
 export function useAddressSearch(text: string): AddressSearch {
   const api = useApi();
   const cache = useBuildingCache();
@@ -51,11 +58,19 @@ export function useAddressSearch(text: string): AddressSearch {
       });
       return results;
     },
-    enabled: isSearchable && isOnline,
-    placeholderData: isSearchable ? keepPreviousData : undefined,
+    enabled: isSearchable,
+    placeholderData: (previousResults, previousQuery) =>
+      isSameSearch(queryText, String(previousQuery?.queryKey.at(-1)))
+        ? previousResults
+        : undefined,
   });
 
-  const isOffline = !isOnline || hasErrorCode(query.error, 'unreachable');
+  // Offline, the cache answers at once. The request still goes out, because
+  // the failure that turned the app offline may have been another route's.
+  const hasServerResults = query.isSuccess && !query.isPlaceholderData;
+  const isOffline =
+    hasErrorCode(query.error, 'unreachable') ||
+    (!isOnline && !hasServerResults);
   const cachedResults = useMemo(() => {
     if (!isOffline || !isSearchable) {
       return undefined;
@@ -69,10 +84,19 @@ export function useAddressSearch(text: string): AddressSearch {
 
   const results = cachedResults ?? query.data;
   const isIdle = text.trim().length < MIN_QUERY_LENGTH;
-  const pendingStatus = query.isError ? 'error' : 'loading';
+
+  function getStatus(): AddressSearch['status'] {
+    if (isIdle) {
+      return 'idle';
+    }
+    if (results) {
+      return 'success';
+    }
+    return query.isError ? 'error' : 'loading';
+  }
 
   return {
-    status: isIdle ? 'idle' : results ? 'success' : pendingStatus,
+    status: getStatus(),
     results: (!isIdle && results) || NO_RESULTS,
     isOffline,
     error: query.error,

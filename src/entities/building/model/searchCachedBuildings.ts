@@ -43,6 +43,13 @@ function getTokens(entry: CacheEntry): string[] {
   return tokens;
 }
 
+/** "83" matches "83a", but neither "830" nor the postcode "8301". */
+function isPrefix(queryToken: string, token: string): boolean {
+  const splitsNumber =
+    /\d$/.test(queryToken) && /\d/.test(token.charAt(queryToken.length));
+  return token.startsWith(queryToken) && !splitsNumber;
+}
+
 /** A record for text that matches no building. It can still be driven to and listed. */
 export function createTypedResult(text: string): SearchResult {
   return {
@@ -73,7 +80,7 @@ export function searchCachedBuildings(
   return entries
     .filter(entry =>
       queryTokens.every(queryToken =>
-        getTokens(entry).some(token => token.startsWith(queryToken)),
+        getTokens(entry).some(token => isPrefix(queryToken, token)),
       ),
     )
     .map(entry => {
