@@ -18,7 +18,7 @@ export interface Partition {
   work: StorageArea;
 }
 
-type AreaName = keyof Partition;
+export type AreaName = keyof Partition;
 
 export interface Partitions {
   open(userId: string, organizationId: string): Partition;

@@ -3,6 +3,7 @@ import {createStore, type StoreApi} from 'zustand';
 import type {Adapters} from '@/shared/adapters/types';
 import {createApiClient, type ApiClient} from '@/shared/api/client';
 import type {Device} from '@/shared/storage/device';
+import type {AreaName} from '@/shared/storage/partitions';
 import {createStoredValue} from '@/shared/storage/storedValue';
 
 import {fetchAccount, type Account} from '../api/accountApi';
@@ -50,6 +51,25 @@ function getTokenSuffix(token: string): string {
   return token.slice(-12);
 }
 
+/** Decides which organization is open once the memberships are `activeIds`. */
+function getNextSelection(
+  {account, organizationId, interruption}: Session,
+  activeIds: string[],
+): Pick<Session, 'organizationId' | 'interruption'> {
+  if (organizationId !== null) {
+    return activeIds.includes(organizationId)
+      ? {organizationId, interruption: null}
+      : {organizationId: null, interruption: 'membership_removed'};
+  }
+  // A removed member reads why before they enter another organization.
+  const hasJoined = activeIds.length > (account?.memberships.length ?? 0);
+  if (interruption === 'membership_removed' && !hasJoined) {
+    return {organizationId: null, interruption};
+  }
+  const onlyId = activeIds.length === 1 ? activeIds[0] : null;
+  return {organizationId: onlyId ?? null, interruption: null};
+}
+
 export async function openSessionStore(
   {secureStorage, googleSignIn}: Adapters,
   {config, clock, storage, partitions}: Device,
@@ -77,31 +97,38 @@ export async function openSessionStore(
     });
   }
 
-  /** The organizations that have, or may be about to write, data on this phone. */
-  function getKnownOrganizationIds(userId: string): string[] {
-    const {organizationId} = store.getState();
-    return [
+  /** Erases `areaNames` in each organization of `session` but `keptIds`. */
+  async function erasePartitions(
+    {account, organizationId}: Pick<Session, 'account' | 'organizationId'>,
+    areaNames: AreaName[],
+    keptIds: string[] = [],
+  ): Promise<void> {
+    if (!account) {
+      return;
+    }
+    const userId = account.user.id;
+    // The selected organization may have no data yet, and be about to write some.
+    const knownIds = [
       ...partitions.getOrganizationIds(userId),
       ...(organizationId ? [organizationId] : []),
     ];
+    await Promise.allSettled(
+      knownIds
+        .filter(id => !keptIds.includes(id))
+        .map(id => partitions.erase(userId, id, areaNames)),
+    );
   }
 
   async function endSession(
-    areaNames: ('cache' | 'work')[],
     interruption: Session['interruption'],
   ): Promise<void> {
-    const userId = store.getState().account?.user.id;
-    const erasures = userId
-      ? getKnownOrganizationIds(userId).map(id =>
-          partitions.erase(userId, id, areaNames),
-        )
-      : [];
+    const erasure = erasePartitions(store.getState(), ['cache']);
     storedSession.remove();
     store.setState({...SIGNED_OUT, interruption});
     await Promise.allSettled([
       secureStorage.remove(SESSION_TOKEN_KEY),
       googleSignIn.signOut(),
-      ...erasures,
+      erasure,
     ]);
   }
 
@@ -110,23 +137,12 @@ export async function openSessionStore(
     const activeIds = account.memberships.map(
       ({organization}) => organization.id,
     );
-    getKnownOrganizationIds(account.user.id)
-      .filter(id => !activeIds.includes(id))
-      .forEach(id => partitions.erase(account.user.id, id, ['cache', 'work']));
-
-    const isSelectionActive = activeIds.some(
-      id => id === previous.organizationId,
+    erasePartitions(
+      {account, organizationId: previous.organizationId},
+      ['cache', 'work'],
+      activeIds,
     );
-    const onlyId = activeIds.length === 1 ? activeIds[0] : undefined;
-    const wasRemoved = previous.organizationId !== null && !isSelectionActive;
-    store.setState({
-      token,
-      account,
-      organizationId: isSelectionActive
-        ? previous.organizationId
-        : (onlyId ?? null),
-      ...(wasRemoved && {interruption: 'membership_removed'}),
-    });
+    store.setState({token, account, ...getNextSelection(previous, activeIds)});
   }
 
   const restoredSession = await restoreSession();
@@ -135,7 +151,6 @@ export async function openSessionStore(
     async signIn(token) {
       const account = await fetchAccount(createClient(token));
       await secureStorage.set(SESSION_TOKEN_KEY, token);
-      set({interruption: null});
       applyAccount(token, account);
     },
     setAccount(account) {
@@ -149,12 +164,14 @@ export async function openSessionStore(
     async signOut() {
       // The phone forgets the token even when the server cannot be told.
       const revocation = createClient(get().token).post('/auth/signout');
-      await Promise.allSettled([revocation, endSession(['cache'], null)]);
+      await Promise.allSettled([revocation, endSession(null)]);
     },
-    expire: () => endSession(['cache'], 'session_expired'),
+    expire: () => endSession('session_expired'),
     async deleteAccount() {
-      await createClient(get().token).delete('/me');
-      await endSession(['cache', 'work'], null);
+      // Another request's 401 may end the session before the response arrives.
+      const session = get();
+      await createClient(session.token).delete('/me');
+      await Promise.all([erasePartitions(session, ['work']), endSession(null)]);
     },
   }));
 
