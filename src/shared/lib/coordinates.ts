@@ -4,6 +4,7 @@ export interface Coordinates {
 }
 
 const METERS_PER_DEGREE = 111_195;
+const COORDINATE_PAIR = /^(-?\d{1,2}(?:\.\d+)?), ?(-?\d{1,3}(?:\.\d+)?)$/;
 
 /** Returns null for a record that has no coordinates. */
 export function getCoordinates(record: {
@@ -29,4 +30,15 @@ export function getOffsetMeters(
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const {east, north} = getOffsetMeters(from, to);
   return Math.hypot(east, north);
+}
+
+/** Parses "lat, lng" in decimal degrees. Returns null for any other text. */
+export function parseCoordinates(text: string): Coordinates | null {
+  const match = COORDINATE_PAIR.exec(text.trim());
+  if (!match) {
+    return null;
+  }
+  const lat = Number(match[1]);
+  const lng = Number(match[2]);
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? {lat, lng} : null;
 }

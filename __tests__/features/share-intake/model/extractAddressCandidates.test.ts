@@ -4,7 +4,7 @@ import {
   extractAddressCandidates,
   findAddressCandidates,
 } from '@/features/share-intake/model/extractAddressCandidates';
-import {parseCoordinates} from '@/features/share-intake/model/parseCoordinates';
+import {parseCoordinates} from '@/shared/lib/coordinates';
 
 const PROPERTY_OPTIONS = {seed: 7, numRuns: 200};
 

@@ -2,8 +2,7 @@ import {MAX_QUERY_LENGTH} from '@/entities/building/api/useAddressSearch';
 import {createTypedResult} from '@/entities/building/model/searchCachedBuildings';
 import type {SearchResult} from '@/entities/building/model/types';
 import type {Schemas} from '@/shared/api/types';
-
-import {parseCoordinates} from './parseCoordinates';
+import {parseCoordinates} from '@/shared/lib/coordinates';
 
 /** A tap opens `result`. Without one, the user chooses among the matches. */
 export type Candidate = {text: string} & (

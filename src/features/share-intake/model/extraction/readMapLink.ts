@@ -1,4 +1,5 @@
-import {parseCoordinates} from '../parseCoordinates';
+import {parseCoordinates} from '@/shared/lib/coordinates';
+
 import {findAddresses} from './findAddresses';
 
 export const LINK_PATTERN =
