@@ -1,7 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createDirections} from '../../../test/createDirections';
-import {addUnlock} from '../../../test/fake-api/factories';
+import {
+  addUnlock,
+  createMarker,
+  createStep,
+} from '../../../test/fake-api/factories';
 import {
   advanceTime,
   openAddress,
@@ -150,4 +154,52 @@ test('an unlock without a connection says why it failed', async () => {
   await pressButton('Unlock directions');
 
   expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+});
+
+test('offline, an unknown address is not said to have no data', async () => {
+  const {app} = await startWithBuilding();
+  await app.device.setOnline(false);
+
+  await openAddress('Mill Lane 12');
+
+  expect(await screen.findByText(/can’t be looked up/)).toBeOnTheScreen();
+  expect(screen.queryByText('No data')).toBeNull();
+});
+
+test('the primary button waits for unlocked directions to load', async () => {
+  const {app} = await startWithBuilding({role: 'contributor'});
+  app.api.intercept(/buildings\/[\da-f-]{36}$/, () => new Promise(() => {}));
+
+  await openAddress('Mill Lane 12');
+
+  expect(screen.getByRole('button', {name: 'Loading directions'})).toBeBusy();
+});
+
+test('the summary shows the code of a door on the way to the chosen one', async () => {
+  const {building} = await startWithBuilding({role: 'contributor'});
+  const {markers, steps} = building.directions;
+  steps[0].markerId = markers.find(({label}) => label === 'Front house').id;
+
+  await openAddress('Mill Lane 12 apt 40', /Mill Lane 12/);
+
+  expect(await screen.findByText('Door code: 4711')).toBeOnTheScreen();
+});
+
+test('a path with an elevator marker is not said to have only stairs', async () => {
+  const app = new TestApp({role: 'contributor'});
+  app.addBuilding({
+    directions: {
+      markers: [
+        createMarker(),
+        createMarker({type: 'elevator', label: 'Lift'}),
+      ],
+      steps: [createStep({floor: 3})],
+    },
+  });
+  await app.start();
+
+  await openAddress('Mill Lane 12');
+
+  await screen.findByLabelText('Floor: 3');
+  expect(screen.queryByText('Stairs, no elevator')).toBeNull();
 });

@@ -109,3 +109,15 @@ test('without a navigation app, the browser gets the typed address as text', asy
     new URL(app.device.openedUrls[0]).searchParams.get('destination'),
   ).toBe('Rock & Roll Way #5');
 });
+
+test('a door that is chosen on arrival stays chosen after a phone call', async () => {
+  const app = await openBuilding({role: 'contributor'});
+  await driveWithWaze(app);
+  await app.device.setForeground(true);
+  await fireEvent.press(screen.getByRole('radio', {name: /Rear house/}));
+
+  await app.device.setForeground(false);
+  await app.device.setForeground(true);
+
+  expect(screen.getByLabelText('Door code: 8032')).toBeOnTheScreen();
+});

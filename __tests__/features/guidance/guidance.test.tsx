@@ -1,6 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 
 import {createDirections} from '../../../test/createDirections';
+import {createMarker, createStep} from '../../../test/fake-api/factories';
 import {
   advanceTime,
   openAddress,
@@ -81,4 +82,40 @@ test('Delivered outside a stop list returns to Home', async () => {
   await pressButton('Delivered');
 
   expect(await screen.findByLabelText('Search an address')).toBeOnTheScreen();
+});
+
+test('guidance stops when a new version removes its door', async () => {
+  const app = await unlockBuilding();
+  await pressButton('Start guidance');
+  app.database.buildings[0].directions = createDirections();
+
+  await advanceTime(20_000);
+  await app.device.setForeground(false);
+  await app.device.setForeground(true);
+
+  expect(
+    await screen.findByText('These directions have changed'),
+  ).toBeOnTheScreen();
+});
+
+test('the code shows at the door although no step is linked to its marker', async () => {
+  const app = new TestApp({role: 'contributor'});
+  app.addBuilding({
+    directions: {
+      markers: [createMarker({accessCode: '4711'})],
+      steps: [
+        createStep({order: 1, kind: 'doorbell'}),
+        createStep({order: 2, kind: 'floor'}),
+        createStep({order: 3, kind: 'door', text: 'The flat is on the left.'}),
+      ],
+    },
+  });
+  await app.start();
+  await openAddress('Mill Lane 12');
+
+  await pressButton('Start guidance');
+
+  expect(
+    (await findStep(1)).getByLabelText('Door code: 4711'),
+  ).toBeOnTheScreen();
 });

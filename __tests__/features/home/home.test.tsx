@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {CENTER} from '../../../test/fake-api/factories';
 import {createNetworkError} from '../../../test/fake-api/FakeApi';
+import {setKeyboardHeight} from '../../../test/setKeyboardHeight';
 import {
   advanceTime,
   openAddress,
@@ -194,4 +195,39 @@ test('the banner clears unaided when the server answers again', async () => {
   await advanceTime(11_000);
 
   expect(screen.queryByText('Offline. Showing saved data.')).toBeNull();
+});
+
+test('a new search does not show the results of the cleared one', async () => {
+  const app = new TestApp();
+  app.addBuilding();
+  await app.start();
+  await search('Mill Lane');
+  await search('');
+  app.api.intercept(/search/, () => new Promise(() => {}));
+
+  await search('Park Road');
+
+  expect(screen.queryByText('Mill Lane 12')).toBeNull();
+});
+
+test("Android's back button clears the search before it leaves the app", async () => {
+  const app = new TestApp();
+  await app.start();
+  await search('Mill Lane');
+
+  await app.device.pressBack();
+
+  expect(screen.getByLabelText('Search an address')).toHaveDisplayValue('');
+});
+
+test('a toast stays above the keyboard', async () => {
+  const app = new TestApp();
+  app.device.permissions.location = 'blocked';
+  await app.start();
+  await setKeyboardHeight(300);
+
+  await pressButton('Turn on');
+
+  const message = await screen.findByText(/^Allow location/);
+  expect(message.parent).toHaveStyle({bottom: 312});
 });

@@ -188,3 +188,17 @@ test('a Google identity that needs confirming is sent along with the code', asyn
     googleIdToken: app.device.googleIdToken,
   });
 });
+
+test('a code that is entered after a wrong one replaces it', async () => {
+  const app = await startSignedOut();
+  await requestCode(app.user.email);
+  await typeText('6-digit code', '000000');
+  await screen.findByRole('alert');
+
+  await typeText(
+    '6-digit code',
+    `000000${app.database.codesByEmail.get(app.user.email)}`,
+  );
+
+  expect(await screen.findByLabelText('Search an address')).toBeOnTheScreen();
+});

@@ -52,7 +52,7 @@ export type RootStackParams = {
     /** The building whose directions are shown. */
     buildingId: string;
     address: AddressReference;
-    doorId: string | null;
+    doorId: string;
     stop?: StopReference;
   };
   StopList: {listId: string};

@@ -7,8 +7,19 @@ import {Icon} from '@/components/ui/Icon';
 
 import {useTheme} from '../theme/ThemeProvider';
 
+const WIDTH = 200;
+const HEIGHT = 128;
+
+interface IllustrationProps {
+  icon: LucideIcon;
+  scale?: number;
+}
+
 /** A small street scene whose doorway holds `icon`. */
-export function Illustration({icon}: {icon: LucideIcon}): ReactElement {
+export function Illustration({
+  icon,
+  scale = 1,
+}: IllustrationProps): ReactElement {
   const {colors} = useTheme();
   const windows = [
     [24, 52],
@@ -24,8 +35,11 @@ export function Illustration({icon}: {icon: LucideIcon}): ReactElement {
   ];
 
   return (
-    <View aria-hidden className="h-[128px] w-[200px]">
-      <Svg width={200} height={128}>
+    <View aria-hidden>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Rect
           x={14}
           y={40}
@@ -77,8 +91,8 @@ export function Illustration({icon}: {icon: LucideIcon}): ReactElement {
           opacity={0.4}
         />
       </Svg>
-      <View className="absolute left-[80px] top-[38px]">
-        <Icon icon={icon} color="brand-text" size={40} />
+      <View className="absolute" style={{left: 80 * scale, top: 38 * scale}}>
+        <Icon icon={icon} color="brand-text" size={40 * scale} />
       </View>
     </View>
   );

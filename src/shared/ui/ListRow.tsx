@@ -1,8 +1,7 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import type {LucideIcon} from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
@@ -98,11 +97,15 @@ export function ChoiceRow({
       onPress={() => onPress()}
       className={PRESSABLE_ROW_CLASS_NAME}>
       <RowContent {...content} />
-      <Icon
-        icon={isSelected ? CircleDot : Circle}
-        color={isSelected ? 'brand-text' : 'outline'}
-        size={24}
-      />
+      <View
+        className={cn(
+          'h-7 w-7 items-center justify-center rounded-full border-2',
+          isSelected
+            ? 'border-brand-text bg-brand-text'
+            : 'border-outline bg-transparent',
+        )}>
+        {isSelected && <Icon icon={Check} color="card" size={18} />}
+      </View>
     </Pressable>
   );
 }

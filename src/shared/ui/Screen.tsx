@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../theme/ThemeProvider';
 import {ActionBar} from './ActionBar';
+import {FormScrollView} from './FormScrollView';
 import {Header, type HeaderProps} from './Header';
 import {OfflineBanner} from './OfflineBanner';
 
@@ -38,8 +39,7 @@ export function Screen({
       <Header {...header} />
       <OfflineBanner />
       {layout === 'scroll' ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={{
             flexGrow: 1,
             gap: 20,
@@ -47,7 +47,7 @@ export function Screen({
             paddingBottom: GUTTER + bottomInset,
           }}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View
           className="flex-1 overflow-hidden"

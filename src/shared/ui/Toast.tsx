@@ -12,6 +12,7 @@ import {Text} from '@/components/ui/Text';
 
 import {createRequiredContext} from '../lib/createRequiredContext';
 import {useAnnouncement} from '../lib/useAnnouncement';
+import {useKeyboardHeight} from '../lib/useKeyboardHeight';
 import {useTheme} from '../theme/ThemeProvider';
 
 const DURATION_MS = 4000;
@@ -37,6 +38,7 @@ export {useToast};
 
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [toast, setToast] = useState<Toast | null>(null);
   const [reservedHeight, setReservedHeight] = useState(0);
   const control = useMemo<ToastControl>(
@@ -57,7 +59,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       {toast && (
         <ToastView
           toast={toast}
-          bottom={Math.max(reservedHeight, insets.bottom) + 12}
+          bottom={keyboardHeight + Math.max(reservedHeight, insets.bottom) + 12}
           setToast={setToast}
         />
       )}

@@ -27,3 +27,16 @@ export function getDoorPath(
 
   return {steps, markers: directions.markers.filter(isOnPath)};
 }
+
+const ENTRANCE_KINDS: Step['kind'][] = ['door', 'doorbell'];
+const INDOOR_KINDS: Step['kind'][] = ['elevator', 'floor', 'corridor'];
+
+/** True at the street door. A door after an indoor step is the recipient's own. */
+export function isEntranceStep(steps: Step[], step: Step): boolean {
+  return (
+    ENTRANCE_KINDS.includes(step.kind) &&
+    !steps.some(
+      other => other.order < step.order && INDOOR_KINDS.includes(other.kind),
+    )
+  );
+}

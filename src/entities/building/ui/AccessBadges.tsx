@@ -7,26 +7,26 @@ import {View} from 'react-native';
 import {Badge} from '@/components/ui/Badge';
 
 import {markerIcons} from '../model/icons';
-import type {Step} from '../model/types';
+import type {Marker, Step} from '../model/types';
 
 interface AccessBadgesProps {
   steps: Step[];
-  /** Only a whole path can tell that there is no elevator. */
-  isWholePath?: boolean;
+  /** Given when `steps` are a whole path, which alone can tell that there is no elevator. */
+  pathMarkers?: Marker[];
   accessHours: string | null | undefined;
 }
 
 export function AccessBadges({
   steps,
-  isWholePath = false,
+  pathMarkers,
   accessHours,
 }: AccessBadgesProps): ReactElement | null {
   const {t} = useTranslation('building');
-  const hasElevator = steps.some(
-    step => step.elevator || step.kind === 'elevator',
-  );
+  const hasElevator =
+    steps.some(step => step.elevator || step.kind === 'elevator') ||
+    pathMarkers?.some(marker => marker.type === 'elevator');
   const hasStairs =
-    isWholePath && !hasElevator && steps.some(step => step.floor);
+    pathMarkers !== undefined && !hasElevator && steps.some(step => step.floor);
   const trolleyStepCount = steps.filter(step => step.trolleyOk).length;
   const isTrolleyOk = trolleyStepCount === steps.length;
 

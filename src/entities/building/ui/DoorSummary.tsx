@@ -46,7 +46,7 @@ export function DoorSummary({
       {door && (
         <AccessBadges
           steps={steps}
-          isWholePath
+          pathMarkers={markers}
           accessHours={door.accessHours}
         />
       )}
@@ -55,6 +55,7 @@ export function DoorSummary({
           <MarkerRow
             key={marker.id}
             marker={marker}
+            accessCode={marker === door ? null : marker.accessCode}
             photoId={
               marker.photoId ??
               steps.find(step => step.markerId === marker.id && step.photoId)
@@ -69,10 +70,16 @@ export function DoorSummary({
 
 interface MarkerRowProps {
   marker: Marker;
+  /** The code of a door that the path leads through before the chosen one. */
+  accessCode: Marker['accessCode'];
   photoId: string | null | undefined;
 }
 
-function MarkerRow({marker, photoId}: MarkerRowProps): ReactElement {
+function MarkerRow({
+  marker,
+  accessCode,
+  photoId,
+}: MarkerRowProps): ReactElement {
   const {t} = useTranslation('building');
   const Glyph = markerIcons[marker.type];
   const fill = mapColors[marker.type];
@@ -95,6 +102,11 @@ function MarkerRow({marker, photoId}: MarkerRowProps): ReactElement {
         {details.length > 0 && (
           <Text variant="caption">{details.join(' · ')}</Text>
         )}
+        {accessCode ? (
+          <Text className="font-bold">
+            {t('facts.codeLabel', {value: accessCode})}
+          </Text>
+        ) : null}
       </View>
       {photoId ? (
         <Photo

@@ -4,27 +4,28 @@ import {View} from 'react-native';
 
 import {Text} from '@/components/ui/Text';
 import {Photo} from '@/entities/photo/ui/Photo';
-import {Illustration} from '@/shared/ui/Illustration';
 
+import {isEntranceStep} from '../model/directions';
 import {getFacts} from '../model/facts';
-import {stepIcons} from '../model/icons';
-import type {Marker, Step} from '../model/types';
+import type {Directions, Marker, Step} from '../model/types';
 import {AccessBadges} from './AccessBadges';
 import {FactTiles} from './FactTiles';
+import {StepIllustration} from './StepIllustration';
 
 interface StepViewProps {
   step: Step;
-  /** The marker that the step is linked to. */
-  marker?: Marker | null;
-  /** The chosen door. A door step without a marker shows its code and hours. */
+  /** The path that `step` is part of. */
+  path: Directions;
+  /** The chosen door. An entrance step without a marker shows its code and hours. */
   door?: Marker | null;
 }
 
 /** One step as a courier sees it. The photo grows into the room that the text leaves. */
-export function StepView({step, marker, door}: StepViewProps): ReactElement {
+export function StepView({step, path, door}: StepViewProps): ReactElement {
   const {t} = useTranslation('building');
+  const marker = path.markers.find(({id}) => id === step.markerId);
   const photoId = step.photoId ?? marker?.photoId;
-  const entrance = marker ?? (step.kind === 'door' ? door : null);
+  const entrance = marker ?? (isEntranceStep(path.steps, step) ? door : null);
   const kindName = t(`stepKinds.${step.kind}`);
 
   return (
@@ -38,9 +39,7 @@ export function StepView({step, marker, door}: StepViewProps): ReactElement {
             className="absolute inset-0"
           />
         ) : (
-          <View className="absolute inset-0 items-center justify-center rounded-lg bg-inset">
-            <Illustration icon={stepIcons[step.kind]} />
-          </View>
+          <StepIllustration kind={step.kind} />
         )}
       </View>
       <Text variant="instruction">{step.text}</Text>

@@ -14,14 +14,17 @@ export interface AddressData {
   /** The building whose directions apply: the address's own, or its neighbour. */
   source: Building | undefined;
   sourceError: unknown;
+  /** True for an address without a record that the server could not be asked about. */
+  isUnchecked: boolean;
   refetchSource: () => void;
 }
 
 export function useAddressData(opened: AddressReference): AddressData {
   // An address without a record gains one when a contribution is approved.
-  const match = useResolvedAddresses(
+  const matchQuery = useResolvedAddresses(
     opened.buildingId ? [] : [opened.formattedAddress],
-  ).data?.[0]?.result;
+  );
+  const match = matchQuery.data?.[0]?.result;
   const known = match?.buildingId ? match : opened;
   const ownQuery = useBuilding(known.buildingId);
   const own = ownQuery.data;
@@ -32,8 +35,11 @@ export function useAddressData(opened: AddressReference): AddressData {
   const unitNumber = opened.unitNumber ?? known.unitNumber;
 
   useRefetchOnFocus(() => {
-    if (buildingId && ownQuery.isStale) {
-      ownQuery.refetch();
+    // Both are the same query unless the directions are a neighbour's.
+    for (const query of [ownQuery, sourceQuery]) {
+      if (query.isStale) {
+        query.refetch({cancelRefetch: false});
+      }
     }
   });
 
@@ -62,6 +68,7 @@ export function useAddressData(opened: AddressReference): AddressData {
     address,
     source: sourceQuery.data,
     sourceError: sourceQuery.error,
+    isUnchecked: !match && matchQuery.errorUpdateCount > 0,
     refetchSource: () => sourceQuery.refetch(),
   };
 }

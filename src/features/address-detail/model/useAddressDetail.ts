@@ -62,6 +62,18 @@ export function useAddressDetail(): AddressDetail {
     stop: params.stop,
   });
 
+  function selectDoor(chosenDoorId: string): void {
+    navigation.setParams({doorId: chosenDoorId});
+    // Each return to the foreground restores the handoff, door included.
+    const handoff = storedHandoff.read();
+    if (handoff) {
+      storedHandoff.tryWrite({
+        ...handoff,
+        params: {...handoff.params, doorId: chosenDoorId},
+      });
+    }
+  }
+
   function endDrive(): void {
     storedHandoff.remove();
     navigation.setParams({isBackFromDrive: false});
@@ -107,7 +119,7 @@ export function useAddressDetail(): AddressDetail {
     directions,
     doors: directions ? getDoors(directions) : [],
     doorId,
-    selectDoor: chosenDoorId => navigation.setParams({doorId: chosenDoorId}),
+    selectDoor,
     unlock: () => unlock(),
     isUnlocking: unlockMutation.isPending,
     unlockError: unlockMutation.error,

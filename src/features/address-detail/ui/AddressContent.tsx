@@ -71,18 +71,24 @@ export function AddressContent({
   detail,
   stop,
 }: AddressContentProps): ReactElement {
-  const {address, source} = detail;
+  const {address, source, isUnchecked} = detail;
   const hasOwnDirections =
     address.buildingId !== null &&
     address.directionsBuildingId === address.buildingId;
 
   return (
     <View className="gap-3">
-      <AddressHeading address={address} source={source} />
+      <AddressHeading
+        address={address}
+        source={source}
+        isUnchecked={isUnchecked}
+      />
       {stop && stop.status !== 'pending' && <StopStatusBadge stop={stop} />}
       {stop?.note ? <StopNote note={stop.note} /> : null}
       {address.directionsBuildingId && <DirectionsPanel detail={detail} />}
-      {!hasOwnDirections && <NoDataPanel address={address} />}
+      {!hasOwnDirections && (
+        <NoDataPanel address={address} isUnchecked={isUnchecked} />
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ import {AddressMap} from './AddressMap';
 import {DriveChooser} from './DriveChooser';
 
 const SHEET_FRACTION = 0.6;
-const MIN_SHEET_HEIGHT = 190;
+const MIN_SHEET_HEIGHT = 240;
 
 export function AddressDetailScreen({
   route,
@@ -107,13 +107,13 @@ export function AddressDetailScreen({
         </MapWithSheet>
       ) : (
         <>
-          <View className="items-center gap-2 rounded-lg bg-inset px-6 py-5">
+          {content}
+          <View className="grow items-center justify-center gap-2 rounded-lg bg-inset px-6 py-5">
             <Illustration icon={MapPinOff} />
             <Text variant="caption" className="text-center">
               {t('noData.noPin')}
             </Text>
           </View>
-          {content}
         </>
       )}
       <DriveChooser drive={detail.drive} />

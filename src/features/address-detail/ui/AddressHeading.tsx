@@ -13,7 +13,8 @@ import type {AddressData} from '../model/useAddressData';
 export function AddressHeading({
   address,
   source,
-}: Pick<AddressData, 'address' | 'source'>): ReactElement {
+  isUnchecked,
+}: Pick<AddressData, 'address' | 'source' | 'isUnchecked'>): ReactElement {
   const {t} = useTranslation(['addressDetail', 'building']);
   const {title, locality} = splitAddress(address.formattedAddress);
   const {buildingId, unitNumber} = address;
@@ -33,7 +34,9 @@ export function AddressHeading({
         )}
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <AvailabilityBadge availability={address.availability} />
+        {!isUnchecked && (
+          <AvailabilityBadge availability={address.availability} />
+        )}
         {source?.lastVerifiedAt ? (
           <Text variant="caption">
             {t('verified', {date: formatDate(source.lastVerifiedAt)})}

@@ -8,29 +8,43 @@ import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {RequestDataButton} from '@/entities/contribution/ui/RequestDataButton';
 import {useHasRole} from '@/entities/session/model/useSession';
-import type {AddressReference} from '@/shared/navigation/routes';
+
+import type {AddressData} from '../model/useAddressData';
 
 /** Offers to fill the gap: contributors add the building, couriers request it. */
 export function NoDataPanel({
   address,
-}: {
-  address: AddressReference;
-}): ReactElement {
+  isUnchecked,
+}: Pick<AddressData, 'address' | 'isUnchecked'>): ReactElement {
   const {t} = useTranslation('addressDetail');
   const navigation = useNavigation();
   const isContributor = useHasRole('contributor');
+
+  function getWording(): {title: string; message: string} {
+    if (isUnchecked) {
+      return {title: t('unchecked.title'), message: t('unchecked.message')};
+    }
+    if (address.directionsBuildingId) {
+      return {
+        title: t('noData.neighbourTitle'),
+        message: t('noData.neighbourMessage'),
+      };
+    }
+    return {
+      title: t('noData.title'),
+      message: isContributor ? t('noData.contributor') : t('noData.courier'),
+    };
+  }
+
+  const {title, message} = getWording();
 
   return (
     <View className="gap-3 rounded-lg border border-dashed border-outline p-4">
       <View>
         <Text role="heading" variant="strong" className="font-bold">
-          {address.directionsBuildingId
-            ? t('noData.neighbourTitle')
-            : t('noData.title')}
+          {title}
         </Text>
-        <Text className="text-muted">
-          {isContributor ? t('noData.contributor') : t('noData.courier')}
-        </Text>
+        <Text className="text-muted">{message}</Text>
       </View>
       {isContributor ? (
         <Button

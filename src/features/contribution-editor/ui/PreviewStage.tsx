@@ -76,11 +76,12 @@ interface GuidancePreviewProps {
 }
 
 function GuidancePreview({
-  path: {steps, markers},
+  path,
   door,
 }: GuidancePreviewProps): ReactElement | null {
   const {t} = useTranslation('contributionEditor');
   const [index, setIndex] = useState(0);
+  const {steps} = path;
   const step = steps[index];
 
   if (!step) {
@@ -109,11 +110,7 @@ function GuidancePreview({
           />
         </View>
         <View className="min-h-72">
-          <StepView
-            step={step}
-            marker={markers.find(({id}) => id === step.markerId)}
-            door={door}
-          />
+          <StepView step={step} path={path} door={door} />
         </View>
       </Card>
     </Section>

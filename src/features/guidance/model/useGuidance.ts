@@ -15,7 +15,7 @@ type Props = RootScreenProps<'Guidance'>;
 interface Guidance {
   title: string;
   subtitle: string;
-  status: 'loading' | 'error' | 'locked' | 'ready';
+  status: 'loading' | 'error' | 'locked' | 'doorRemoved' | 'noSteps' | 'ready';
   error: unknown;
   refetch: () => void;
   path: Directions;
@@ -62,10 +62,17 @@ export function useGuidance(): Guidance {
   useAnnouncement(stepLabel ? `${stepLabel}. ${steps[stepIndex]?.text}` : null);
 
   function getStatus(): Guidance['status'] {
-    if (building) {
-      return directions ? 'ready' : 'locked';
+    if (!building) {
+      return error ? 'error' : 'loading';
     }
-    return error ? 'error' : 'loading';
+    if (!directions) {
+      return 'locked';
+    }
+    // Without their door, the remaining steps would end at the wrong one.
+    if (!door) {
+      return 'doorRemoved';
+    }
+    return steps.length > 0 ? 'ready' : 'noSteps';
   }
 
   return {

@@ -37,20 +37,19 @@ export function GuidanceScreen({
   const completion = useStopCompletion(route.params.stop);
   const stepCount = path.steps.length;
 
-  if (stepCount === 0) {
-    const reason = status === 'locked' ? 'locked' : 'noSteps';
+  if (status !== 'ready') {
     return (
       <Screen title={title}>
         {status === 'loading' && <SkeletonRows />}
         {status === 'error' && (
           <ErrorState error={guidance.error} onRetry={guidance.refetch} />
         )}
-        {(status === 'locked' || status === 'ready') && (
+        {status !== 'loading' && status !== 'error' && (
           <EmptyState
             icon={status === 'locked' ? Lock : Footprints}
-            title={t(`${reason}.title`)}
-            message={t(`${reason}.message`)}
-            action={{label: t('locked.action'), onPress: navigation.goBack}}
+            title={t(`${status}.title`)}
+            message={t(`${status}.message`)}
+            action={{label: t('backToAddress'), onPress: navigation.goBack}}
           />
         )}
       </Screen>
@@ -61,7 +60,7 @@ export function GuidanceScreen({
     <View className="flex-row gap-2">
       <Button
         variant="secondary"
-        className="flex-1"
+        className="min-w-24"
         label={t('common:actions.back')}
         accessibilityLabel={t('previous')}
         isDisabled={stepIndex === 0}
@@ -69,13 +68,13 @@ export function GuidanceScreen({
       />
       {stepIndex < stepCount - 1 ? (
         <Button
-          className="flex-[2]"
+          className="flex-1"
           label={t('common:actions.next')}
           onPress={() => setStepIndex(stepIndex + 1)}
         />
       ) : (
         <Button
-          className="flex-[2]"
+          className="flex-1"
           icon={Check}
           label={t('delivered')}
           onPress={completion?.deliver ?? guidance.finish}

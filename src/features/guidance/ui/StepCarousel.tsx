@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {
@@ -35,6 +35,8 @@ export function StepCarousel({
 }: StepCarouselProps): ReactElement {
   const {t} = useTranslation('guidance');
   const {width} = useSafeAreaFrame();
+  // Without a height in points, the carousel's pages keep their first one.
+  const [height, setHeight] = useState<number>();
   const carouselRef = useRef<CarouselRef>(null);
 
   useEffect(() => {
@@ -42,36 +44,39 @@ export function StepCarousel({
   }, [stepIndex]);
 
   return (
-    <Carousel
-      ref={carouselRef}
-      data={path.steps}
-      keyExtractor={step => step.id}
-      itemSize={width}
-      style={{flex: 1}}
-      animation={ANIMATION}
-      renderWindowSize={RENDERED_PAGE_COUNT}
-      onConfigurePanGesture={configurePanGesture}
-      onSnapToItem={onStepChange}
-      renderItem={({item: step, index}) => (
-        <View
-          role="group"
-          aria-label={t('step', {number: index + 1, count: path.steps.length})}
-          className="flex-1">
-          <ScrollView
-            className="touch-pan-y"
-            contentContainerStyle={{
-              flexGrow: 1,
-              paddingHorizontal: 16,
-              paddingBottom: 12,
-            }}>
-            <StepView
-              step={step}
-              door={door}
-              marker={path.markers.find(marker => marker.id === step.markerId)}
-            />
-          </ScrollView>
-        </View>
-      )}
-    />
+    <View
+      className="flex-1"
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
+      <Carousel
+        ref={carouselRef}
+        data={path.steps}
+        keyExtractor={step => step.id}
+        itemSize={width}
+        style={{position: 'absolute', width, height: height ?? '100%'}}
+        animation={ANIMATION}
+        renderWindowSize={RENDERED_PAGE_COUNT}
+        onConfigurePanGesture={configurePanGesture}
+        onSnapToItem={onStepChange}
+        renderItem={({item: step, index}) => (
+          <View
+            role="group"
+            aria-label={t('step', {
+              number: index + 1,
+              count: path.steps.length,
+            })}
+            className="flex-1">
+            <ScrollView
+              className="touch-pan-y"
+              contentContainerStyle={{
+                flexGrow: 1,
+                paddingHorizontal: 16,
+                paddingBottom: 12,
+              }}>
+              <StepView step={step} door={door} path={path} />
+            </ScrollView>
+          </View>
+        )}
+      />
+    </View>
   );
 }

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -8,6 +8,8 @@ import {
   type AddressSearch,
 } from '@/entities/building/api/useAddressSearch';
 import {useAnnouncement} from '@/shared/lib/useAnnouncement';
+import {useBackHandler} from '@/shared/lib/useBackHandler';
+import {useKeyboardHeight} from '@/shared/lib/useKeyboardHeight';
 import {useRefetchOnFocus} from '@/shared/lib/useRefetchOnFocus';
 import type {AddressReference} from '@/shared/navigation/routes';
 
@@ -17,22 +19,8 @@ interface Home {
   text: string;
   setText: (text: string) => void;
   search: AddressSearch;
-  isKeyboardOpen: boolean;
+  keyboardHeight: number;
   openAddress: (address: AddressReference) => void;
-}
-
-function useIsKeyboardOpen(): boolean {
-  const [isOpen, setIsOpen] = useState(false);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isOpen;
 }
 
 export function useHome(): Home {
@@ -40,8 +28,10 @@ export function useHome(): Home {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const search = useAddressSearch(text);
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const keyboardHeight = useKeyboardHeight();
+  const isFocused = useIsFocused();
   useFirstLocationRequest();
+  useBackHandler(isFocused && text !== '', () => setText(''));
   useRefetchOnFocus(search.refetch);
   useAnnouncement(
     search.status === 'success'
@@ -53,7 +43,7 @@ export function useHome(): Home {
     text,
     setText,
     search,
-    isKeyboardOpen,
+    keyboardHeight,
     openAddress(address) {
       Keyboard.dismiss();
       navigation.navigate('AddressDetail', {address});

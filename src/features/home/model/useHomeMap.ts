@@ -26,6 +26,12 @@ interface HomeMap {
   locate: () => void;
 }
 
+interface Focus {
+  center: Coordinates;
+  /** The results that the user moved away from. Newer ones move the map again. */
+  dismissedResults?: SearchResult[];
+}
+
 function getResultCamera(results: SearchResult[]): MapCamera | null {
   const points = results.flatMap(result => getCoordinates(result) ?? []);
   const [firstPoint] = points;
@@ -49,31 +55,29 @@ export function useHomeMap(results: SearchResult[]): HomeMap {
   const position = useDevicePosition();
   const hasPosition = position !== null;
   // The map follows the first fix and the locate button, not every movement.
-  const [focus, setFocus] = useState<{
-    center: Coordinates;
-    results: SearchResult[];
-  } | null>(null);
+  const [focus, setFocus] = useState<Focus | null>(null);
 
   const focusOnFirstFix = useEffectEvent(() =>
-    setFocus(position && {center: position, results: []}),
+    setFocus(position && {center: position}),
   );
   useEffect(() => {
     focusOnFirstFix();
   }, [hasPosition]);
 
-  const camera = useMemo(
-    () =>
-      (focus?.results !== results && getResultCamera(results)) || {
-        points: [focus?.center ?? {lat: defaultLat, lng: defaultLng}],
-        maxZoom: AREA_ZOOM,
-      },
-    [focus, results, defaultLat, defaultLng],
-  );
+  const camera = useMemo(() => {
+    const resultCamera =
+      focus?.dismissedResults === results ? null : getResultCamera(results);
+    const center = focus?.center ?? {lat: defaultLat, lng: defaultLng};
+    return resultCamera ?? {points: [center], maxZoom: AREA_ZOOM};
+  }, [focus, results, defaultLat, defaultLng]);
 
   async function locate(): Promise<void> {
     if (await requestAccess()) {
       try {
-        setFocus({center: position ?? (await location.getPosition()), results});
+        setFocus({
+          center: position ?? (await location.getPosition()),
+          dismissedResults: results,
+        });
       } catch {
         showToast({message: t('locateFailed')});
       }

@@ -20,7 +20,6 @@ const MAX_PIN_COUNT = 5;
 interface HomeMapProps {
   results: SearchResult[];
   padding: MapPadding;
-  sheetHeight: number;
   onAvailabilityChange: (isAvailable: boolean) => void;
 }
 
@@ -50,7 +49,6 @@ function createResultMarkers(results: SearchResult[]): MapMarker[] {
 export const HomeMap = memo(function HomeMapView({
   results,
   padding,
-  sheetHeight,
   onAvailabilityChange,
 }: HomeMapProps): ReactElement {
   const {t} = useTranslation('home');
@@ -69,7 +67,7 @@ export const HomeMap = memo(function HomeMapView({
         padding={padding}
         onAvailabilityChange={onAvailabilityChange}
       />
-      <View className="absolute right-4" style={{bottom: sheetHeight + 16}}>
+      <View className="absolute right-4" style={{bottom: padding.bottom + 12}}>
         <IconButton
           variant="floating"
           icon={LocateFixed}

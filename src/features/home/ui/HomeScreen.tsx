@@ -11,20 +11,17 @@ import {Screen} from '@/shared/ui/Screen';
 import {SearchField} from '@/shared/ui/SearchField';
 
 import {useHome} from '../model/useHome';
-import {useLocationAccess} from '../model/useLocationAccess';
 import {HomeMap} from './HomeMap';
 import {HomeSheet} from './HomeSheet';
 
-const SHORT_SHEET_FRACTION = 0.34;
-const TALL_SHEET_FRACTION = 0.48;
+const SHEET_FRACTION = 0.43;
 const MIN_SHEET_HEIGHT = 216;
 const INITIAL_SEARCH_AREA_HEIGHT = 80;
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation('home');
   const {organization} = useMember();
-  const {text, setText, search, isKeyboardOpen, openAddress} = useHome();
-  const {isDenied: isLocationDenied} = useLocationAccess();
+  const {text, setText, search, keyboardHeight, openAddress} = useHome();
   const [isMapAvailable, setIsMapAvailable] = useState(true);
   const [searchAreaHeight, setSearchAreaHeight] = useState(
     INITIAL_SEARCH_AREA_HEIGHT,
@@ -51,29 +48,25 @@ export function HomeScreen(): ReactElement {
           />
         </View>
         <MapWithSheet
-          sheetFraction={
-            search.status === 'idle' && !isLocationDenied
-              ? SHORT_SHEET_FRACTION
-              : TALL_SHEET_FRACTION
-          }
+          sheetFraction={SHEET_FRACTION}
           minSheetHeight={MIN_SHEET_HEIGHT}
           topInset={searchAreaHeight}
           isExpanded={
-            isKeyboardOpen ||
+            keyboardHeight > 0 ||
             search.status === 'error' ||
             (!isMapAvailable && search.status !== 'idle')
           }
-          renderMap={(padding, sheetHeight) => (
+          renderMap={padding => (
             <HomeMap
               results={search.results}
               padding={padding}
-              sheetHeight={sheetHeight}
               onAvailabilityChange={setIsMapAvailable}
             />
           )}>
           <HomeSheet
             hasText={text.trim() !== ''}
             search={search}
+            keyboardHeight={keyboardHeight}
             onOpenAddress={openAddress}
           />
         </MapWithSheet>

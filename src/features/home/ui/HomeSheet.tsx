@@ -22,6 +22,7 @@ import {StartPanel} from './StartPanel';
 interface HomeSheetProps {
   hasText: boolean;
   search: AddressSearch;
+  keyboardHeight: number;
   onOpenAddress: (address: AddressReference) => void;
 }
 
@@ -32,6 +33,7 @@ function Divider(): ReactElement {
 export function HomeSheet({
   hasText,
   search,
+  keyboardHeight,
   onOpenAddress,
 }: HomeSheetProps): ReactElement {
   const {t} = useTranslation('home');
@@ -81,7 +83,9 @@ export function HomeSheet({
       renderScrollComponent={renderScrollComponent}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{paddingBottom: insets.bottom + 16}}
+      contentContainerStyle={{
+        paddingBottom: keyboardHeight + insets.bottom + 16,
+      }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type {ReactElement} from 'react';
@@ -7,6 +8,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
+import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
 import {useRecentAddresses} from '@/entities/building/model/useRecentAddresses';
@@ -48,14 +50,19 @@ export function StartPanel({
       )}
       {nextStop && (
         <Card
-          className="mx-4 border-brand-text"
+          className="mx-4 flex-row items-center gap-3 border-brand-text"
           onPress={() =>
             navigation.navigate(
               'AddressDetail',
               getStopRouteParams(nextStop.reference.listId, nextStop.stop),
             )
           }>
-          <StopSummary {...nextStop} />
+          <View className="flex-1">
+            <StopSummary {...nextStop} />
+          </View>
+          <View className="h-12 w-12 items-center justify-center rounded-full border border-brand-border bg-brand">
+            <Icon icon={ArrowRight} color="on-brand" size={24} />
+          </View>
         </Card>
       )}
       {!nextStop && recentAddresses.length === 0 && (

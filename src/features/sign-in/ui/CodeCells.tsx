@@ -21,6 +21,18 @@ export function CodeCells({
   onChange,
 }: CodeCellsProps): ReactElement {
   const {t} = useTranslation('signIn');
+
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Digits that are typed or pasted after a complete code begin a new one.
+    const isRestart =
+      code.length === CODE_LENGTH &&
+      digits.length > CODE_LENGTH &&
+      digits.startsWith(code);
+    onChange(
+      (isRestart ? digits.slice(CODE_LENGTH) : digits).slice(0, CODE_LENGTH),
+    );
+  }
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
@@ -43,9 +55,7 @@ export function CodeCells({
         caretHidden
         aria-label={t('code.label')}
         value={code}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         // iOS sends no touches to a view whose opacity is below 0.01.

@@ -1,12 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from '@/components/ui/Text';
 import {useSession} from '@/entities/session/model/useSession';
 import {useAdapters} from '@/shared/adapters/AdaptersContext';
 import {useTheme} from '@/shared/theme/ThemeProvider';
+import {FormScrollView} from '@/shared/ui/FormScrollView';
 import {Logo} from '@/shared/ui/Logo';
 import {Notice} from '@/shared/ui/Notice';
 
@@ -35,10 +36,7 @@ export function EntryLayout({
       style={{flex: 1, backgroundColor: colors.card}}>
       <SystemBars style="light" />
       <View className="bg-header" style={{height: insets.top}} />
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{flexGrow: 1}}>
+      <FormScrollView bounces={false} contentContainerStyle={{flexGrow: 1}}>
         <View className="bg-header pb-7" style={{flexGrow: isHero ? 1 : 0}}>
           <View className="gap-1 px-5 py-5">
             <View className="-ml-1.5 flex-row items-center gap-1.5">
@@ -66,7 +64,7 @@ export function EntryLayout({
           )}
           {children}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -17,7 +17,7 @@ export function OrganizationPickerScreen(): ReactElement {
   const selectOrganization = useSession(state => state.selectOrganization);
 
   return (
-    <EntryLayout>
+    <EntryLayout isHero>
       <View className="gap-1">
         <Text role="heading" variant="title">
           {t('picker.title')}
@@ -40,9 +40,7 @@ export function OrganizationPickerScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <View className="mt-auto">
-        <SignOutButton />
-      </View>
+      <SignOutButton />
     </EntryLayout>
   );
 }

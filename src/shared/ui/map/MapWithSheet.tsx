@@ -1,5 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import {useIsFocused} from '@react-navigation/native';
+import BottomSheet, {type BottomSheetProps} from '@gorhom/bottom-sheet';
 import {
   useEffect,
   useMemo,
@@ -8,25 +7,29 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import type {MapPadding} from '../../adapters/types';
 import {sheetProps} from '../sheetParts';
+import {getSheetLayout} from './getSheetLayout';
 
 const MARKER_MARGIN = 4;
-const COLLAPSED_HEIGHT = 112;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
 interface MapWithSheetProps {
-  /** Part of the height that the sheet covers at rest, from 0 to 1. */
+  /**
+   * Part of the height that the sheet covers at rest, from 0 to 1. Keep it
+   * constant: the sheet loses its index if its snap points move as it snaps.
+   */
   sheetFraction: number;
   minSheetHeight: number;
   /** Height of what floats at the top of the map. The sheet stops below it. */
   topInset?: number;
   isExpanded?: boolean;
   /** Receives the padding that keeps markers clear of the resting sheet. */
-  renderMap: (padding: MapPadding, restingHeight: number) => ReactNode;
+  renderMap: (padding: MapPadding) => ReactNode;
   /** One of the sheet library's scrollable views. */
   children: ReactNode;
 }
@@ -40,49 +43,74 @@ export function MapWithSheet({
   renderMap,
   children,
 }: MapWithSheetProps): ReactElement {
-  const sheetRef = useRef<BottomSheet>(null);
-  const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-  const restingHeight = Math.max(
-    minSheetHeight,
-    Math.round(height * sheetFraction),
+  const frame = useSafeAreaFrame();
+  const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+  const [isLaidOut, setIsLaidOut] = useState(true);
+  const {collapsedHeight, restingHeight, coveredHeight} = getSheetLayout(
+    (measuredHeight ?? frame.height) - topInset,
+    Math.max(minSheetHeight, Math.round((measuredHeight ?? 0) * sheetFraction)),
   );
-  const expandedHeight = Math.max(restingHeight + 1, height - topInset);
   const snapPoints = useMemo(
-    () => [COLLAPSED_HEIGHT, restingHeight, expandedHeight],
-    [restingHeight, expandedHeight],
+    () => [collapsedHeight, restingHeight, '100%'],
+    [collapsedHeight, restingHeight],
   );
   const padding = useMemo(
     () => ({
       top: topInset + MARKER_MARGIN,
       right: MARKER_MARGIN,
-      bottom: restingHeight + MARKER_MARGIN,
+      bottom: coveredHeight + MARKER_MARGIN,
       left: MARKER_MARGIN,
     }),
-    [topInset, restingHeight],
+    [topInset, coveredHeight],
   );
 
-  useEffect(() => {
-    sheetRef.current?.snapToIndex(isExpanded ? EXPANDED_INDEX : RESTING_INDEX);
-  }, [isExpanded, isFocused, height]);
+  // A covered screen may have no height, which would reset the sheet's index.
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    setIsLaidOut(layout.height > 0);
+    if (layout.height > 0) {
+      setMeasuredHeight(layout.height);
+    }
+  }
 
   return (
-    <View
-      className="flex-1"
-      // A covered screen may be laid out with no height.
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.height > 0 && setHeight(layout.height)
-      }>
-      {renderMap(padding, restingHeight)}
-      <BottomSheet
-        ref={sheetRef}
-        {...sheetProps}
-        index={RESTING_INDEX}
-        snapPoints={snapPoints}
-        animateOnMount={false}
-        enableDynamicSizing={false}>
-        {children}
-      </BottomSheet>
+    <View className="flex-1" onLayout={handleLayout}>
+      {renderMap(padding)}
+      {isLaidOut && (
+        <SnappingSheet
+          index={isExpanded ? EXPANDED_INDEX : RESTING_INDEX}
+          snapPoints={snapPoints}
+          topInset={topInset}>
+          {children}
+        </SnappingSheet>
+      )}
     </View>
+  );
+}
+
+interface SnappingSheetProps extends Pick<
+  BottomSheetProps,
+  'snapPoints' | 'topInset' | 'children'
+> {
+  index: number;
+}
+
+/** Snaps through the ref: a changed `index` prop makes the library write a shared value during render. */
+function SnappingSheet({index, ...props}: SnappingSheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [initialIndex] = useState(index);
+
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(index);
+  }, [index]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      {...sheetProps}
+      {...props}
+      index={initialIndex}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+    />
   );
 }

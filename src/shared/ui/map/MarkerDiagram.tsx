@@ -13,6 +13,8 @@ import {createProjection, type Size} from './createProjection';
 
 const GRID_SPACING = 32;
 const MARKER_BOX = 80;
+/** In a lower map, the markers would cover the label's text. */
+const MIN_LABELLED_HEIGHT = 120;
 
 function getGridPath({width, height}: Size): string {
   const getOffsets = (length: number): number[] =>
@@ -35,6 +37,9 @@ export function MarkerDiagram({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [size, setSize] = useState<Size>({width: 0, height: 0});
+  const isCramped =
+    size.height > 0 &&
+    size.height - padding.top - padding.bottom < MIN_LABELLED_HEIGHT;
   const project = createProjection(camera, size, padding);
 
   return (
@@ -48,9 +53,11 @@ export function MarkerDiagram({
         className="absolute left-3 flex-row items-center gap-1.5 rounded-full bg-card px-2.5 py-1"
         style={{top: padding.top + 8}}>
         <Icon icon={MapPinOff} color="muted" size={14} />
-        <Text variant="caption" className="text-xs font-medium">
-          {t('map.unavailable')}
-        </Text>
+        {!isCramped && (
+          <Text variant="caption" className="text-xs font-medium">
+            {t('map.unavailable')}
+          </Text>
+        )}
       </View>
       {markers.map(marker => {
         const {x, y} = project(marker.position);
