@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from doorpath.addresses.house_numbers import HouseNumber
 from doorpath.addresses.locality import LocalityFit, TypedLocality, compare_locality, is_city_named
-from doorpath.addresses.normalization import Word
+from doorpath.addresses.normalization import Token, Word
 from doorpath.addresses.parser import ParsedAddress, Reading
 from doorpath.addresses.sql import AnyRow
 from doorpath.addresses.units import is_unit_listed
@@ -80,20 +80,31 @@ def _check_street_start(reading: Reading, names_city: bool) -> Boundary:
     return Boundary.INSIDE_NAME if is_hyphenated or previous.word.is_generic else Boundary.UNCLEAR
 
 
+def _starts_locality(tokens: list[Token]) -> bool:
+    """Return whether `tokens` start with a comma or a postcode such as "10115" or "SW2 4JE"."""
+    first = tokens[0]
+    is_alphanumeric = len(tokens) > 1 and tokens[1].is_number and tokens[1].separator == ""
+    is_long_number = first.is_number and len(first.word.folded) > 3
+    return "," in first.separator or is_alphanumeric or is_long_number
+
+
 def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
     if not reading.trailing or reading.layout.is_street_first or names_city:
         return Boundary.CLEAR
-    following = reading.trailing[0]
-    if "," in following.separator or (following.is_number and len(following.word.folded) > 3):
+    if _starts_locality(reading.trailing):
         return Boundary.CLEAR
-    if _ends_street_name(following.word) or following.separator == "-":
+    following = reading.trailing[0]
+    dropped = reading.trailing[: len(reading.layout.street_range) - len(reading.street)]
+    # "St" before another word is "Saint", as in the city "St Louis".
+    dropped_words = [token.word for token in dropped[:-1] if token.word.canonical != "st"]
+    dropped_words += [token.word for token in dropped[-1:]]
+    if following.separator == "-" or any(map(_ends_street_name, dropped_words[:1])):
         return Boundary.INSIDE_NAME
     words = [token.word for token in reading.street]
     is_complete = _ends_street_name(words[-1]) and any(word.is_street_type for word in words)
-    if is_complete and not following.is_number:
+    if is_complete and not following.is_number and following.word.canonical != "st":
         return Boundary.CLEAR
-    dropped = reading.trailing[: len(reading.layout.street_range) - len(reading.street)]
-    has_street_type = any(token.word.is_street_type for token in dropped)
+    has_street_type = any(word.is_street_type for word in dropped_words)
     return Boundary.INSIDE_NAME if has_street_type else Boundary.UNCLEAR
 
 

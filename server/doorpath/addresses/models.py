@@ -22,7 +22,7 @@ class StreetSection(Base):
     __tablename__ = "street_sections"
     __table_args__ = (
         # No index here serves `organization_id` alone. During a first import the planner has no
-        # statistics, and would choose such an index for lookups that then read every section.
+        # statistics, and chooses such an index for lookups that then read every section.
         UniqueConstraint(
             "street_key",
             "organization_id",

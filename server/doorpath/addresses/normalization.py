@@ -33,7 +33,6 @@ _UMLAUT_DIGRAPH_PATTERN = re.compile(r"(?<=[aou])e+")
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^a-z0-9]")
 _DIGITS_PATTERN = re.compile(r"\d+")
 _BASE_NUMBER_PATTERN = re.compile(r"\D*\d+")
-_LINE_BREAK_PATTERN = re.compile(r"\s*,?\s*[\r\n]\s*")
 _CHARACTER_REPLACEMENTS = str.maketrans(
     {"½": " 1/2", "⁄": "/", "º": "°", "№": "No ", "、": ",", "،": ","}
     | dict.fromkeys("‐‑‒–—−", "-")
@@ -77,7 +76,9 @@ class Token(NamedTuple):
 
 def clean_text(text: str) -> str:
     """Return `text` on one line, without control characters or compatibility forms."""
-    text = _LINE_BREAK_PATTERN.sub(", ", text.strip()).translate(_CHARACTER_REPLACEMENTS)
+    if len(lines := text.splitlines()) > 1:
+        text = ", ".join(filter(None, (line.strip(" \t,") for line in lines)))
+    text = text.translate(_CHARACTER_REPLACEMENTS)
     return " ".join(unicodedata.normalize("NFKC", text).split())
 
 

@@ -42,6 +42,10 @@ def _get_words(reading: Reading) -> list[Word]:
     return [token.word for token in reading.street]
 
 
+def _is_distinctive(word: Word) -> bool:
+    return len(word.folded) > 1 and not word.is_generic
+
+
 def _join_words(words: list[Word] | tuple[Word, ...]) -> str:
     return "".join(word.folded for word in words)
 
@@ -86,7 +90,7 @@ def find_similar_streets(
     readings = [
         reading
         for reading in readings
-        if reading is readings[0] or not all(token.word.is_generic for token in reading.street)
+        if reading is readings[0] or any(map(_is_distinctive, _get_words(reading)))
     ][:MAX_FUZZY_READINGS]
     names = _fetch_names(member, readings, origin)
     is_known_nearby = bool(readings[0].layout.numbers) and any(

@@ -26,7 +26,7 @@ STREET_TYPES = _parse_groups(
     | hwy highway | pkwy parkway pky | expy expressway | fwy freeway | tpke turnpike | trl trail
     | cres crescent | cl close calle | gdns gardens | grv grove | aly alley | pde parade
     | xing crossing | cv cove | way wy | loop | row | mews | walk | hts heights
-    | rue | rte route | ch chemin chem | imp impasse | al allee aleja aleje alameda | quai
+    | rue r | rte route | ch chemin chem | imp impasse | al allee aleja aleje alameda | quai
     | crs cours | psge passage | fbg faubourg | weg | gasse | ring | damm | ufer | kade | gracht
     | dreef | via | vle viale | pzza piazza | cso corso | rua | tv travessa trav | praca | carrer
     | ctra carretera | pso paseo | katu | tie | kuja | gatan | vagen | gata | gate gt | veien

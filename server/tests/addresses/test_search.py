@@ -129,6 +129,13 @@ def test_offers_the_address_as_typed_before_a_different_address(
     assert search(text)[0]["buildingId"] is None
 
 
+@pytest.mark.parametrize("text", ["9 Kiln Road SW2 4JE", "9 Kiln Road Saint Albans"])
+def test_does_not_take_a_locality_for_the_end_of_the_street(organization, search, text):
+    building = create_building(organization, "Kiln Road", "9", **NO_LOCALITY)
+
+    assert search(text)[0]["buildingId"] == str(building.id)
+
+
 def test_does_not_take_a_known_street_for_a_typo(organization, search):
     create_building(organization, "Gartenweg", "1")
     create_building(organization, "Kartenweg", "7")

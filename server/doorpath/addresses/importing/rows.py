@@ -1,5 +1,6 @@
 """Turns the rows of a table into addresses with their source ids."""
 
+import csv
 from collections.abc import Callable, Hashable
 from functools import lru_cache
 from operator import itemgetter
@@ -110,7 +111,7 @@ class RowCollector:
                 columns = ", ".join(f"{field}={names[index]}" for field, index in indexes.items())
                 self.report(f"Reading {table.name} with the columns {columns}")
                 self._read_table(table)
-        except (ImportFileError, OSError, UnicodeError) as error:
+        except (ImportFileError, OSError, UnicodeError, csv.Error) as error:
             raise ImportFileError(f"{path}: {error}") from None
 
     def _read_table(self, table: Table) -> None:

@@ -71,13 +71,16 @@ def _insert_buildings(
     status = BuildingStatus.DRAFT.value
     aliases: set[tuple[UUID, str]] = set()
 
+    # One random prefix and a counter: a UUID for each row would double the time of this function.
+    id_prefix = uuid4().hex[:-6]
+
     def generate_rows() -> Iterator[tuple[object, ...]]:
-        for building, section_id in zip(buildings, section_ids, strict=True):
-            building_id, address = uuid4(), building.address
+        for index, (building, section_id) in enumerate(zip(buildings, section_ids, strict=True)):
+            building_id, address = f"{id_prefix}{index:06x}", building.address
             own_id = building.source_ids[0] if building.source_ids else None
             if len(building.source_ids) > 1:
                 aliases.update(
-                    (building_id, item) for item in building.source_ids if item != own_id
+                    (UUID(building_id), item) for item in building.source_ids if item != own_id
                 )
             yield (
                 building_id,
