@@ -9,6 +9,7 @@ import {createNetworkError} from '../../../test/fake-api/FakeApi';
 import {
   ADDRESSES,
   deliverNextStop,
+  getRow,
   openList,
   pressSheetButton,
   startWithList,
@@ -158,3 +159,14 @@ test.each([
     expect(screen.queryByText('4711') !== null).toBe(isReadable);
   },
 );
+
+test('a row does not show an expired unlock as unlocked', async () => {
+  const {app} = createApp();
+  await openEstimate(app);
+  await pressSheetButton('Download');
+  await app.device.setOnline(false);
+  jest.setSystemTime(Date.now() + 31 * DAY_MS);
+  await app.restart();
+  await openList();
+  expect(getRow('Mill Lane 1')).toHaveTextContent(/Not saved/);
+});

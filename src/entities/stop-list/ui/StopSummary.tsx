@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Text} from '@/components/ui/Text';
-import {AvailabilityBadge} from '@/entities/building/ui/AvailabilityBadge';
 
 import {formatStopAddress} from '../model/formatStop';
 import type {StopInList} from '../model/useStop';
+import {StopAvailability} from './StopAvailability';
 import {StopNote} from './StopNote';
 
 /** The content of a "next stop" card. */
@@ -30,7 +30,7 @@ export function StopSummary({
         {subtitle ? <Text className="text-muted">{subtitle}</Text> : null}
       </View>
       {stop.note ? <StopNote note={stop.note} numberOfLines={3} /> : null}
-      <AvailabilityBadge availability={stop.availability} />
+      <StopAvailability stop={stop} />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
 import {findNextStop} from '@/entities/stop-list/model/stopSelectors';
 import type {Stop} from '@/entities/stop-list/model/types';
 import {selectStop} from '@/entities/stop-list/model/useStop';
@@ -10,14 +9,12 @@ export interface StopRowModel {
   isNext: boolean;
   /** Empty unless `isNext`, the only row that offers to deliver them. */
   adjacentStopIds: string[];
-  isOffline: boolean;
 }
 
 export function useStopRow(
   listId: string,
   stopId: string,
 ): StopRowModel | null {
-  const offlineIds = useOfflineBuildingIds();
   return useStopLists(lists => {
     const list = lists.get(listId);
     const selected = selectStop(list, stopId);
@@ -31,7 +28,6 @@ export function useStopRow(
       position,
       isNext,
       adjacentStopIds: isNext ? adjacentStopIds : [],
-      isOffline: offlineIds.has(stop.directionsBuildingId ?? ''),
     };
   });
 }

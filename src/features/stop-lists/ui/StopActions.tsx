@@ -16,11 +16,11 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
-import {AvailabilityBadge} from '@/entities/building/ui/AvailabilityBadge';
 import {formatStopAddress} from '@/entities/stop-list/model/formatStop';
 import {findNextStop} from '@/entities/stop-list/model/stopSelectors';
 import type {StopInList} from '@/entities/stop-list/model/useStop';
 import {getStopRouteParams} from '@/entities/stop-list/model/useStopNavigation';
+import {StopAvailability} from '@/entities/stop-list/ui/StopAvailability';
 import {StopNote} from '@/entities/stop-list/ui/StopNote';
 import {StopStatusBadge} from '@/entities/stop-list/ui/StopStatusBadge';
 
@@ -96,7 +96,7 @@ export function StopActions({
         </View>
         <View className="flex-row flex-wrap items-center gap-1.5">
           <StopStatusBadge stop={stop} isNext={isNext} />
-          <AvailabilityBadge availability={stop.availability} />
+          <StopAvailability stop={stop} />
         </View>
         {stop.skipReason ? <Text>{stop.skipReason}</Text> : null}
         {stop.note ? <StopNote note={stop.note} /> : null}

@@ -26,11 +26,9 @@ export function StopListCard({list, onPress}: StopListCardProps): ReactElement {
   return (
     <View className="pb-3">
       <Card onPress={onPress} className="gap-3">
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
-          <View className="min-w-[50%] flex-1">
-            <Text variant="heading">{list.name}</Text>
-            <Text variant="caption">{formatDate(list.createdAt)}</Text>
-          </View>
+        <Text variant="heading">{list.name}</Text>
+        <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+          <Text className="text-muted">{formatDate(list.createdAt)}</Text>
           {pendingCount > 0 && (
             <Badge
               icon={Route}

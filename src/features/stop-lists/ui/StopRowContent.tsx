@@ -1,12 +1,9 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
-import {AvailabilityBadge} from '@/entities/building/ui/AvailabilityBadge';
 import {formatStopAddress} from '@/entities/stop-list/model/formatStop';
+import {StopAvailability} from '@/entities/stop-list/ui/StopAvailability';
 import {StopNote} from '@/entities/stop-list/ui/StopNote';
 import {StopStatusBadge} from '@/entities/stop-list/ui/StopStatusBadge';
 
@@ -18,9 +15,7 @@ export function StopRowContent({
   stop,
   position,
   isNext,
-  isOffline,
 }: StopRowModel): ReactElement {
-  const {t} = useTranslation('stopLists');
   const {title, subtitle} = formatStopAddress(stop);
   const isPending = stop.status === 'pending';
 
@@ -41,19 +36,7 @@ export function StopRowContent({
         {stop.note ? <StopNote note={stop.note} numberOfLines={2} /> : null}
         <View className="flex-row flex-wrap items-center gap-1.5">
           <StopStatusBadge stop={stop} isNext={isNext} />
-          {isPending && (
-            <AvailabilityBadge
-              availability={isOffline ? 'unlocked' : stop.availability}
-            />
-          )}
-          {isPending && isOffline && (
-            <View
-              role="img"
-              aria-label={t('status.offline')}
-              className="px-0.5">
-              <Icon icon={CloudCheck} color="success" size={20} />
-            </View>
-          )}
+          {isPending && <StopAvailability stop={stop} />}
           {stop.skipReason ? (
             <Text variant="caption" numberOfLines={2} className="shrink">
               {stop.skipReason}

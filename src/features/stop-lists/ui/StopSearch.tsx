@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Icon} from '@/components/ui/Icon';
 import {
@@ -17,7 +18,6 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Notice} from '@/shared/ui/Notice';
 import {SearchField} from '@/shared/ui/SearchField';
-import {RowGroup} from '@/shared/ui/Section';
 import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 
 interface StopSearchProps {
@@ -58,17 +58,20 @@ export function StopSearch({stopCount, onAdd}: StopSearchProps): ReactElement {
         return <ErrorState error={search.error} onRetry={search.refetch} />;
       case 'success':
         return (
-          <RowGroup>
+          <View className="-mx-4 border-t border-border bg-card">
             {results.map(result => (
-              <AddressRow
+              <View
                 key={result.buildingId ?? 'typed'}
-                address={result}
-                isBadgeHidden={result.buildingId === null}
-                trailing={<Icon icon={Plus} color="brand-text" />}
-                onPress={() => addResult(result)}
-              />
+                className="border-b border-border">
+                <AddressRow
+                  address={result}
+                  isBadgeHidden={result.buildingId === null}
+                  trailing={<Icon icon={Plus} color="brand-text" />}
+                  onPress={() => addResult(result)}
+                />
+              </View>
             ))}
-          </RowGroup>
+          </View>
         );
     }
   }
