@@ -3,6 +3,7 @@ import type {Page} from '@playwright/test';
 import {openAddress, pressButton, searchAddress} from './support/courier';
 import {createUniqueEmail} from './support/devServer';
 import {expect, test} from './support/test';
+import {waitForStableScreen} from './support/waitForStableScreen';
 
 const withoutMap = {settings: {isMapAvailable: false}};
 const STEP_COUNT = 6;
@@ -135,9 +136,50 @@ test('a swipe turns to the next step', async ({device, page, organization}) => {
   await openAddress(page, 'Linden Street 16');
   await pressButton(page, 'Start guidance');
 
+  await expectLoadedPhoto(page, 1);
+
   await device.swipe(getStep(page, 1), {x: -260, y: 0});
 
   await expect(page.getByRole('banner').getByText('Step 2 of 6')).toBeVisible();
+});
+
+test('a step fits above the mini map after the offline banner appears', async ({
+  device,
+  page,
+  organization,
+}) => {
+  await device.launch(organization.contributor, withoutMap);
+  await openAddress(page, 'Linden Street 16');
+  await pressButton(page, 'Start guidance');
+  await expectLoadedPhoto(page, 1);
+
+  await device.setOffline(true);
+
+  await expect(
+    page.getByText('Offline. Showing saved data.').last(),
+  ).toBeVisible();
+  await expect(getStep(page, 1)).toBeInViewport({ratio: 0.99});
+});
+
+test('the results sheet keeps its height after a visit to an address', async ({
+  device,
+  page,
+  organization,
+}) => {
+  const getHeadingTop = async () =>
+    (await page.getByRole('heading', {name: 'Results'}).boundingBox())?.y;
+  await device.launch(organization.courier, withoutMap);
+  await expect(page.getByText('Next stop')).toBeVisible();
+  await waitForStableScreen(page);
+  await searchAddress(page, 'Linden Street 16');
+  await waitForStableScreen(page);
+  const expectedTop = await getHeadingTop();
+
+  await openAddress(page, 'Linden Street 16');
+  await pressButton(page, 'Back');
+
+  await waitForStableScreen(page);
+  expect(await getHeadingTop()).toBe(expectedTop);
 });
 
 test('acceptance 6: returning from the navigation app offers Continue to door', async ({

@@ -149,6 +149,11 @@ scene(
     await pressButton(page, 'Back');
     await searchAddress(page, 'market');
     await capture('home-offline');
+    await page.getByRole('searchbox').fill('Birch Lane 3');
+    await page.getByRole('button', {name: /^Birch Lane 3/}).click();
+    await expect(page.getByText('Not saved on this phone')).toBeVisible();
+    await capture('address-offline-unknown');
+    await pressButton(page, 'Back');
 
     await device.setOffline(false);
     await pressButton(page, 'Clear');
@@ -175,6 +180,7 @@ scene(
         },
       }),
     );
+    await expect(page.getByText('Next stop')).toBeVisible();
     await page.getByRole('searchbox').fill('Linden');
     await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
     await capture('home-error');
@@ -185,3 +191,77 @@ scene(
     await capture('address-loading');
   },
 );
+
+scene('a stop from Home', async ({capture, device, page, organization}) => {
+  await device.launch(organization.courier, {
+    settings: {isMapAvailable: false},
+  });
+  await page.getByRole('button', {name: /Linden Street 12/}).click();
+  await pressButton(page, 'Unlock directions');
+  await expect(page.getByRole('radio', {name: /Front house/})).toBeChecked();
+  await capture('address-from-stop');
+});
+
+scene('long text', async ({capture, device, page, organization}) => {
+  const street = 'Bürgermeister-Doktor-Wilhelmine-Schwarzenberg-Promenade';
+  const building = {lat: 53.075, lng: 8.8064};
+  const {data: contribution} = await organization.contributor.api.post(
+    '/contributions',
+    {
+      type: 'new_building',
+      payload: {
+        building: {
+          ...building,
+          street,
+          houseNumber: '128-134',
+          postcode: '28410',
+          city: 'Aldermoor upon the Lower Weser',
+        },
+        markers: [
+          {
+            ...building,
+            type: 'door',
+            label: 'Side entrance between the pharmacy and the bicycle cellar',
+            accessCode: '#204918*7731B',
+            accessHours: 'Mon–Fri 6:30–12:00 and 13:30–19:00, Sat 8:00–12:00',
+          },
+        ],
+        steps: [
+          {
+            order: 1,
+            kind: 'doorbell',
+            floor: -2,
+            doorbellName: 'Featherstonehaugh-Papadopoulos & Partners',
+            text: 'Pass the pharmacy and take the narrow passage on its left. The bell panel is behind the second pillar, under the lamp. Ring twice and wait, because the office is far from the door and the intercom is broken.',
+          },
+        ],
+      },
+    },
+  );
+  await organization.admin.api.post(
+    `/contributions/${contribution.id}/approve`,
+    {},
+  );
+  await device.launch(organization.admin, {settings: {isMapAvailable: false}});
+  await openAddress(page, `${street} 128-134`);
+  await expect(page.getByText('#204918*7731B')).toBeVisible();
+  await capture('address-long-text');
+  await pressButton(page, 'Start guidance');
+  await capture('guidance-long-text');
+});
+
+scene('a crash', async ({capture, device, page, consoleMonitor}) => {
+  consoleMonitor.allow(/Keychain is locked/);
+  await page.addInitScript(() => {
+    const {getItem} = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('keychain/')) {
+        throw new Error('Keychain is locked');
+      }
+      return getItem.call(this, key);
+    };
+  });
+  await device.launch();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await capture('crash');
+});
