@@ -148,6 +148,12 @@ def prepare_review(action, json):
     )
 
 
+def prepare_dismissal(scene):
+    building_id = scene.create_approved_request()
+    path = f"/contributions/requested-addresses/{building_id}/dismiss"
+    return SampleRequest("POST", path, {"note": "No such street"})
+
+
 def prepare_request_status(scene):
     query = {"addressText": scene.get_building().formatted_address}
     return SampleRequest("GET", "/contributions/request-status", query=query)
@@ -224,6 +230,7 @@ ADMIN_ROUTES = {
     "removeMember": prepare_for_member("DELETE"),
     "approveContribution": prepare_review("approve", {}),
     "rejectContribution": prepare_review("reject", {"note": "Wrong door"}),
+    "dismissRequestedAddress": prepare_dismissal,
 }
 
 ROUTES = {

@@ -126,3 +126,12 @@ class Scene:
         return send_setup_request(self.contributor_client, "POST", "/contributions", json=body)[
             "id"
         ]
+
+    def create_approved_request(self):
+        """Return the id of a building that has an approved request."""
+        building_id = str(self.get_building().id)
+        body = {"type": "request", "buildingId": building_id}
+        request = send_setup_request(self.contributor_client, "POST", "/contributions", json=body)
+        admin_client = create_client(self.create_member(role=Role.ADMIN))
+        send_setup_request(admin_client, "POST", f"/contributions/{request['id']}/approve", json={})
+        return building_id

@@ -1,4 +1,4 @@
-"""The admin's actions: approving and rejecting."""
+"""The admin's actions: approving, rejecting and dismissing."""
 
 from uuid import UUID
 
@@ -21,7 +21,11 @@ from doorpath.contributions.errors import (
     VersionConflictError,
 )
 from doorpath.contributions.models import Contribution, ContributionStatus, ContributionType
-from doorpath.contributions.open_requests import resolve_requests
+from doorpath.contributions.open_requests import (
+    IS_LISTED_REQUEST,
+    REQUESTED_ADDRESS_ID,
+    resolve_requests,
+)
 from doorpath.contributions.payload import ContributionPayload
 from doorpath.contributions.targets import find_target_building
 from doorpath.database import db, get_current_time
@@ -50,6 +54,26 @@ def reject_contribution(member: Member, contribution_id: UUID, note: str) -> Con
     contribution.review_note = note
     _record_review(member, contribution, ContributionStatus.REJECTED)
     return contribution
+
+
+def dismiss_requested_address(member: Member, requested_address_id: UUID, note: str) -> None:
+    """Reject the approved requests for an address."""
+    # An approval updates the same rows under this lock.
+    lock_addresses(member.organization_id)
+    requests = db.session.scalars(
+        select(Contribution)
+        .where(
+            Contribution.organization_id == member.organization_id,
+            IS_LISTED_REQUEST,
+            requested_address_id == REQUESTED_ADDRESS_ID,
+        )
+        .with_for_update()
+    ).all()
+    if not requests:
+        raise NotFoundError("This address is no longer requested")
+    for request in requests:
+        request.review_note = note
+        _record_review(member, request, ContributionStatus.REJECTED)
 
 
 def _lock_pending_contribution(member: Member, contribution_id: UUID) -> Contribution:

@@ -46,13 +46,20 @@ def list_requested_addresses() -> RequestedAddressList:
     return RequestedAddressList(addresses=open_requests.list_requested_addresses(organization_id))
 
 
+@blueprint.post("/contributions/requested-addresses/<uuid:id>/dismiss", responses={204: None})
+@requires(Access.ADMIN)
+def dismiss_requested_address(path: IdPath, body: Rejection) -> None:
+    """Reject the approved requests for an address with a note"""
+    review.dismiss_requested_address(get_current_member(), path.id, body.note)
+    db.session.commit()
+
+
 @blueprint.get("/contributions/request-status", responses={200: RequestStatus})
 @requires(Access.MEMBER)
 @read_only
 def get_request_status(query: RequestStatusQuery) -> RequestStatus:
-    """Check whether the caller has an open request for a typed address"""
-    is_requested = request_subjects.is_address_requested(get_current_member(), query.address_text)
-    return RequestStatus(is_requested=is_requested)
+    """Get the status of the caller's requests for a building or a typed address"""
+    return request_subjects.get_request_status(get_current_member(), query)
 
 
 @blueprint.get("/contributions/<uuid:id>", responses={200: ContributionDetail})

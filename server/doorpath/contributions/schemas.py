@@ -105,7 +105,14 @@ class ContributionListQuery(QueryModel):
 
 
 class RequestStatusQuery(QueryModel):
-    address_text: AddressText
+    building_id: UUID | None = None
+    address_text: AddressText | None = Field(None, description="For an address without a record.")
+
+    @model_validator(mode="after")
+    def require_subject(self) -> Self:
+        if not (self.building_id or self.address_text):
+            raise ValueError("Give a building or an address")
+        return self
 
 
 class BuildingAddress(ResponseModel):
@@ -148,6 +155,9 @@ class Contribution(ResponseModel):
     review_note: str | None
     created_at: datetime
     reviewed_at: datetime | None
+    resolved_at: datetime | None = Field(
+        description="For a request, when approved directions answered it."
+    )
 
 
 class ContributionListItem(Contribution):
@@ -173,9 +183,13 @@ class ContributionPage(ResponseModel):
 
 class RequestStatus(ResponseModel):
     is_requested: bool
+    rejection_note: str | None = Field(
+        description="The note on the caller's latest request, for 30 days after its rejection."
+    )
 
 
 class RequestedAddress(ResponseModel):
+    id: UUID
     building_id: UUID | None
     formatted_address: str
     has_directions: bool
