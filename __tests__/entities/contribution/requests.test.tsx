@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {addUnlock} from '../../../test/fake-api/factories';
+import {emitLiveUpdate} from '../../../test/fake-api/sockets';
 import {
   advanceTime,
   openAddress,
@@ -9,7 +10,32 @@ import {
   typeText,
 } from '../../../test/TestApp';
 
+async function rejectRequest(app: TestApp, reviewNote: string) {
+  await advanceTime(100);
+  const [request] = app.api.contributions.items;
+  Object.assign(request, {status: 'rejected', reviewNote});
+  emitLiveUpdate('contribution', request.id);
+}
+
 describe('Request data', () => {
+  test.each(['Mill Lane 12', 'Elm Grove 4'])(
+    'a rejection for %s shows its note and allows a new request',
+    async address => {
+      const app = new TestApp();
+      app.addBuilding({directions: null});
+      await app.start();
+      await openAddress(address);
+      await pressButton('Request data');
+
+      await rejectRequest(app, 'Outside our area');
+
+      expect(await screen.findByText('Outside our area')).toBeOnTheScreen();
+      expect(
+        screen.getByRole('button', {name: 'Request data'}),
+      ).toBeOnTheScreen();
+    },
+  );
+
   test.each([
     ['an imported address', 'Mill Lane 12'],
     ['an address without a record', 'Elm Grove 4'],
@@ -68,6 +94,16 @@ describe('Something’s wrong', () => {
     expect(app.api.contributions.items).toMatchObject([
       {type: 'request', authorNote: 'The gate is locked'},
     ]);
+  });
+
+  test('a rejection shows its note', async () => {
+    const app = await openReportSheet();
+    await typeText('What’s wrong?', 'The gate is locked');
+    await pressButton('Send report');
+
+    await rejectRequest(app, 'It opens at 8');
+
+    expect(await screen.findByText('It opens at 8')).toBeOnTheScreen();
   });
 
   test('needs a note', async () => {

@@ -22,12 +22,6 @@ import {
   typeText,
 } from '../../../test/TestApp';
 
-async function openCorrection() {
-  await pressButton(/Mill Lane 12/);
-  await pressButton('Correct and resubmit');
-  await advanceTime(100);
-}
-
 describe('a draft', () => {
   test('keeps text that was still being typed at a restart', async () => {
     const {app} = await startNewBuilding();
@@ -88,6 +82,21 @@ describe('a draft', () => {
     await pressButton('Clear');
 
     expect(screen.getByText(/^1 marker · 0 steps/)).toBeOnTheScreen();
+  });
+
+  test('can be continued from My contributions', async () => {
+    const {app} = await startNewBuilding();
+    await addDoor();
+    await app.restart();
+    await openDrawerItem('My contributions');
+
+    await pressButton(/^Mill Lane 12.*Draft/);
+    await addStep();
+    await submitDraft();
+
+    expect(
+      screen.getByRole('button', {name: /^Mill Lane 12/}),
+    ).toHaveTextContent(/Pending/);
   });
 
   test('is gone after it is discarded', async () => {
@@ -213,60 +222,5 @@ describe('the Android back button', () => {
     await app.device.pressBack();
 
     expect(await screen.findByText('Keep this draft?')).toBeOnTheScreen();
-  });
-});
-
-describe('a correction', () => {
-  test('of a rejected contribution shows the note and submits a new one', async () => {
-    const {app} = await startNewBuilding();
-    await addDoor({Label: 'Front'});
-    await addStep();
-    await submitDraft();
-    Object.assign(app.api.contributions.items[0], {
-      status: 'rejected',
-      reviewNote: 'Add the bell.',
-    });
-    await app.restart();
-    await openDrawerItem('My contributions');
-
-    await openCorrection();
-    expect(screen.getByText('Add the bell.')).toBeOnTheScreen();
-    await addStep('Ring.');
-    await submitDraft();
-
-    expect(app.api.contributions.items).toMatchObject([
-      {status: 'rejected'},
-      {
-        status: 'pending',
-        payload: {
-          markers: [{label: 'Front'}],
-          steps: [{text: 'Go in.'}, {text: 'Ring.'}],
-        },
-      },
-    ]);
-  });
-
-  test('of a failed submission replaces it, with its photo', async () => {
-    const {app} = await startNewBuilding();
-    await addDoor();
-    await openNewStep('Go in.');
-    await pressButton('Gallery');
-    await pressButton('Done');
-    const restore = app.api.intercept(/^post \/contributions/, () => ({
-      status: 422,
-      data: {code: 'validation_failed', error: 'Check the house number'},
-    }));
-    await submitDraft();
-    restore();
-    app.api.contributions.photoIds.clear();
-
-    await openCorrection();
-    await typeText('House number', '12a');
-    await submitDraft();
-
-    const {building, steps} = getSubmittedPayload(app);
-    expect(building.houseNumber).toBe('12a');
-    expect([...app.api.contributions.photoIds]).toEqual([steps[0].photoId]);
-    expect(screen.queryByText('Not sent')).toBeNull();
   });
 });

@@ -66,6 +66,17 @@ test('a new photo is shown without asking the server for it', async () => {
   expect(app.api.findRequests(/^get \/photos/)).toEqual([]);
 });
 
+test('an uploaded photo is not sent again on returning to the app', async () => {
+  const app = await startStep();
+  await pickPhoto();
+
+  await app.device.setForeground(false);
+  await app.device.setForeground(true);
+  await advanceTime(100);
+
+  expect(app.api.findRequests(UPLOAD)).toHaveLength(1);
+});
+
 test('cancelling the cropper returns to the camera', async () => {
   const app = await startStep();
   app.device.adapters.images.crop = async () => null;

@@ -9,6 +9,7 @@ import {
   openDrawerItem,
   pressButton,
   TestApp,
+  typeText,
 } from '../../../test/TestApp';
 
 let app: TestApp;
@@ -102,4 +103,40 @@ test('requested addresses show their number of requests and their notes', async 
       name: /Mill Lane 12.*The gate is locked.*2 requests.*Fix the directions/,
     }),
   ).toBeOnTheScreen();
+});
+
+describe('dismissing a requested address', () => {
+  async function openRequestedAddress() {
+    const request = {
+      id: 'typo',
+      type: 'request',
+      addressText: 'Mil Lne 12',
+    } as const;
+    addContribution(app, request, app.addMember('courier')).status = 'approved';
+    await openMyContributions();
+    await fireEvent.press(
+      await screen.findByRole('radio', {name: 'Requested'}),
+    );
+    await screen.findByText('Mil Lne 12');
+  }
+
+  test('removes it and rejects its requests with the note', async () => {
+    app = new TestApp({role: 'admin'});
+    await openRequestedAddress();
+
+    await pressButton('Dismiss Mil Lne 12');
+    await typeText('Note for the couriers', 'No such street');
+    await pressButton('Dismiss with note');
+
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+    expect(app.api.contributions.items).toMatchObject([
+      {status: 'rejected', reviewNote: 'No such street'},
+    ]);
+  });
+
+  test('is not offered to a contributor', async () => {
+    await openRequestedAddress();
+
+    expect(screen.queryByRole('button', {name: /^Dismiss/})).toBeNull();
+  });
 });

@@ -33,6 +33,19 @@ async function openReview(submission: Submission) {
   return {contribution, author};
 }
 
+test('a request that directions have answered says that approval only closes it', async () => {
+  const {contribution} = await openReview({
+    id: 'request',
+    type: 'request',
+    addressText: 'Mill Lane 12',
+  });
+
+  contribution.resolvedAt = new Date().toISOString();
+  emitLiveUpdate('contribution', contribution.id);
+
+  expect(await screen.findByText(/only closes the request/)).toBeOnTheScreen();
+});
+
 test('acceptance 10: approval makes the building available at version 1, and the author sees it', async () => {
   const {author} = await openReview(createNewBuilding());
 

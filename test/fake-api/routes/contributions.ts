@@ -107,6 +107,7 @@ export function addContributionRoutes({
       reviewNote: null,
       createdAt: new Date().toISOString(),
       reviewedAt: null,
+      resolvedAt: null,
     };
     if (building && isRequest) {
       building.isRequested = true;
@@ -187,6 +188,7 @@ export function addContributionRoutes({
           item => item.formattedAddress === address,
         );
         return {
+          id: latest.id,
           buildingId: latest.buildingId,
           formattedAddress: address,
           hasDirections: latest.baseVersion > 0,
@@ -200,15 +202,43 @@ export function addContributionRoutes({
     },
   );
 
-  addRoute('get', '/contributions/request-status', 'courier', request => ({
-    isRequested: listItems(request).some(
+  addRoute(
+    'post',
+    '/contributions/requested-addresses/{id}/dismiss',
+    'admin',
+    request => {
+      const {formattedAddress} = findItem(request, request.path.id);
+      for (const item of listItems(request)) {
+        if (
+          item.type === 'request' &&
+          item.formattedAddress === formattedAddress
+        ) {
+          recordReview(request, item, {
+            status: 'rejected',
+            reviewNote: request.body.note,
+          });
+        }
+      }
+    },
+  );
+
+  addRoute('get', '/contributions/request-status', 'courier', request => {
+    const {buildingId, addressText} = request.query;
+    const requests = listItems(request).filter(
       item =>
         item.type === 'request' &&
         item.author?.id === request.user.id &&
-        item.formattedAddress === request.query.addressText &&
+        (buildingId
+          ? item.buildingId === buildingId
+          : item.formattedAddress === addressText),
+    );
+    return {
+      isRequested: requests.some(item =>
         ['pending', 'approved'].includes(item.status),
-    ),
-  }));
+      ),
+      rejectionNote: requests.at(-1)?.reviewNote ?? null,
+    };
+  });
 
   addRoute('get', '/contributions/{id}', 'courier', request =>
     toDetail(findItem(request, request.path.id)),

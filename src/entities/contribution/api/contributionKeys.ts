@@ -1,6 +1,6 @@
 import type {QueryKey} from '@tanstack/react-query';
 
-import type {ContributionScope} from '../model/types';
+import type {ContributionScope, RequestStatusQuery} from '../model/types';
 
 export const contributionKeys = {
   all: ['contribution'],
@@ -8,9 +8,9 @@ export const contributionKeys = {
   list: (scope: ContributionScope): QueryKey => ['contribution', 'list', scope],
   detail: (id: string | null): QueryKey => ['contribution', 'detail', id],
   requestedAddresses: ['contribution', 'requested-addresses'],
-  requestStatus: (addressText: string | null): QueryKey => [
+  requestStatus: (subject: RequestStatusQuery): QueryKey => [
     'contribution',
     'request-status',
-    addressText,
+    subject,
   ],
 };

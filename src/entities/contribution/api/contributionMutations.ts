@@ -63,6 +63,23 @@ export function useRejectContribution(
   );
 }
 
+export function useDismissRequestedAddress(
+  id: string,
+): UseMutationResult<void, Error, Schemas['Rejection']> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: body =>
+      api.post('/contributions/requested-addresses/{id}/dismiss', {
+        path: {id},
+        body,
+      }),
+    onSettled() {
+      queryClient.invalidateQueries({queryKey: contributionKeys.all});
+    },
+  });
+}
+
 export function useWithdrawContribution(
   id: string,
 ): UseMutationResult<void, Error, void> {

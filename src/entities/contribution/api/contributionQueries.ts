@@ -12,8 +12,11 @@ import {useHasRole} from '@/entities/session/model/useSession';
 import {useApi} from '@/shared/api/client';
 import type {Schemas} from '@/shared/api/types';
 
-import type {ContributionScope} from '../model/types';
+import type {ContributionScope, RequestSubject} from '../model/types';
 import {contributionKeys} from './contributionKeys';
+
+/** Submitting and live updates invalidate the status sooner. */
+const REQUEST_STATUS_STALE_TIME_MS = 5 * 60_000;
 
 export type ContributionPages = InfiniteData<Schemas['ContributionPage']>;
 
@@ -91,19 +94,16 @@ export function useRequestedAddresses(): UseQueryResult<
   });
 }
 
-/** For an address without a record. A building has `isRequested` itself. */
-export function useRequestStatus(
-  addressText: string | null,
-): UseQueryResult<Schemas['RequestStatus']> {
+export function useRequestStatus({
+  buildingId,
+  formattedAddress,
+}: RequestSubject): UseQueryResult<Schemas['RequestStatus']> {
   const api = useApi();
+  const query = buildingId ? {buildingId} : {addressText: formattedAddress};
   return useQuery({
-    queryKey: contributionKeys.requestStatus(addressText),
-    queryFn: addressText
-      ? ({signal}) =>
-          api.get('/contributions/request-status', {
-            query: {addressText},
-            signal,
-          })
-      : skipToken,
+    queryKey: contributionKeys.requestStatus(query),
+    queryFn: ({signal}) =>
+      api.get('/contributions/request-status', {query, signal}),
+    staleTime: REQUEST_STATUS_STALE_TIME_MS,
   });
 }

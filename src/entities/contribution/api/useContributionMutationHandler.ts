@@ -6,6 +6,7 @@ import {useApi} from '@/shared/api/client';
 import type {MutationHandler} from '@/shared/mutation-queue/model/types';
 
 import {contributionMutationType} from '../model/contributionMutationType';
+import {useDraftStorage} from '../model/draftStorage';
 import type {QueuedSubmission} from '../model/types';
 import {EditSubmissionAction} from '../ui/EditSubmissionAction';
 import {contributionKeys} from './contributionKeys';
@@ -15,9 +16,15 @@ export function useContributionMutationHandler(): MutationHandler<QueuedSubmissi
   const api = useApi();
   const queryClient = useQueryClient();
   const photos = useLocalPhotos();
+  const drafts = useDraftStorage();
 
-  function removeFiles({localPhotos}: QueuedSubmission): Promise<unknown> {
-    return Promise.allSettled(localPhotos.map(photo => photos.remove(photo)));
+  async function releaseFiles({
+    submission,
+    localPhotos,
+  }: QueuedSubmission): Promise<void> {
+    if (!drafts.adoptQueuedPhotos(submission.id)) {
+      await Promise.allSettled(localPhotos.map(photo => photos.remove(photo)));
+    }
   }
 
   return {
@@ -25,14 +32,14 @@ export function useContributionMutationHandler(): MutationHandler<QueuedSubmissi
     async send(payload, {signal}) {
       const {buildingId} = await sendSubmission(payload, {api, photos, signal});
       await Promise.all([
-        removeFiles(payload),
+        releaseFiles(payload),
         queryClient.invalidateQueries({queryKey: contributionKeys.all}),
         queryClient.invalidateQueries({
           queryKey: buildingKeys.detail(buildingId),
         }),
       ]);
     },
-    onDiscard: removeFiles,
+    onDiscard: releaseFiles,
     EditAction: EditSubmissionAction,
   };
 }

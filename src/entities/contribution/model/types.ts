@@ -1,5 +1,6 @@
 import type {LocalPhoto} from '@/entities/photo/capture/model/localPhoto';
 import type {Schemas} from '@/shared/api/types';
+import type {AddressReference} from '@/shared/navigation/routes';
 
 export type Contribution = Schemas['Contribution'];
 export type BuildingData = Schemas['BuildingData'];
@@ -9,6 +10,13 @@ export type DirectionsSubmission = Schemas['DirectionsSubmission'] & {
   id: string;
 };
 export type Submission = Schemas['Submission'] & {id: string};
+
+export type RequestSubject = Pick<
+  AddressReference,
+  'buildingId' | 'formattedAddress'
+>;
+
+export type RequestStatusQuery = {buildingId: string} | {addressText: string};
 
 /** The payload of a mutation queue entry, whose id is `submission.id`. */
 export interface QueuedSubmission {

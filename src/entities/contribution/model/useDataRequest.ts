@@ -2,17 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 
 import {useBuilding} from '@/entities/building/api/buildingQueries';
-import type {AddressReference} from '@/shared/navigation/routes';
 import {useToast} from '@/shared/ui/Toast';
 
 import {useRequestStatus} from '../api/contributionQueries';
+import type {RequestSubject} from './types';
 import {useQueuedSubmissions} from './useQueuedSubmission';
 import {useSubmitContribution} from './useSubmitContribution';
-
-export type RequestSubject = Pick<
-  AddressReference,
-  'buildingId' | 'formattedAddress'
->;
 
 interface DataRequest {
   status: 'none' | 'queued' | 'requested';
@@ -27,8 +22,9 @@ export function useDataRequest({
   const {showToast} = useToast();
   const submit = useSubmitContribution();
   const addressText = buildingId ? null : formattedAddress;
+  // The screen already has the building, which answers while the status loads.
   const building = useBuilding(buildingId).data;
-  const typedAddress = useRequestStatus(addressText).data;
+  const serverStatus = useRequestStatus({buildingId, formattedAddress}).data;
   const isQueued = useQueuedSubmissions().some(
     ({payload: {submission}, refusal}) =>
       !refusal &&
@@ -54,7 +50,7 @@ export function useDataRequest({
     }
   }
 
-  if ((building ?? typedAddress)?.isRequested) {
+  if ((serverStatus ?? building)?.isRequested) {
     return {status: 'requested', requestData};
   }
   return {status: isQueued ? 'queued' : 'none', requestData};

@@ -8,7 +8,9 @@ import {useAnnouncement} from '@/shared/lib/useAnnouncement';
 import {useIsOnline} from '@/shared/lib/useIsOnline';
 import {Notice} from '@/shared/ui/Notice';
 
-import {useDataRequest, type RequestSubject} from '../model/useDataRequest';
+import type {RequestSubject} from '../model/types';
+import {useDataRequest} from '../model/useDataRequest';
+import {RejectionNotice} from './RejectionNotice';
 
 interface RequestDataButtonProps {
   address: RequestSubject;
@@ -26,12 +28,15 @@ export function RequestDataButton({
   useAnnouncement(status === 'none' ? null : t('request.requested'));
 
   return status === 'none' ? (
-    <Button
-      variant={variant}
-      icon={MessageSquarePlus}
-      label={t('request.action')}
-      onPress={requestData}
-    />
+    <>
+      <RejectionNotice kind="request" address={address} />
+      <Button
+        variant={variant}
+        icon={MessageSquarePlus}
+        label={t('request.action')}
+        onPress={requestData}
+      />
+    </>
   ) : (
     <Notice
       tone="success"

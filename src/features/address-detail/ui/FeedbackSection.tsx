@@ -9,6 +9,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {useVerifyBuilding} from '@/entities/building/api/buildingQueries';
 import type {Building} from '@/entities/building/model/types';
+import {RejectionNotice} from '@/entities/contribution/ui/RejectionNotice';
 import {ReportProblemSheet} from '@/entities/contribution/ui/ReportProblemSheet';
 import {useHasRole} from '@/entities/session/model/useSession';
 import {getErrorMessage} from '@/shared/api/ApiError';
@@ -60,6 +61,12 @@ export function FeedbackSection({
           ? t('unlockedUntil', {date: formatDate(unlockExpiresAt)})
           : undefined
       }>
+      {!isContributor && (
+        <RejectionNotice
+          kind="report"
+          address={{buildingId: id, formattedAddress}}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"

@@ -6,6 +6,12 @@ import type {
   Marker,
   Step,
 } from '@/entities/building/model/types';
+import type {
+  AddressFields,
+  Draft,
+  DraftMarker,
+  DraftStep,
+} from '@/entities/contribution/model/draft';
 import {toBuildingData} from '@/entities/contribution/model/toBuildingData';
 import type {DirectionsSubmission} from '@/entities/contribution/model/types';
 import type {LocalPhoto} from '@/entities/photo/capture/model/localPhoto';
@@ -13,7 +19,6 @@ import {getCoordinates} from '@/shared/lib/coordinates';
 import type {AddressReference} from '@/shared/navigation/routes';
 
 import {serializePayload} from './toSubmission';
-import type {AddressFields, Draft, DraftMarker, DraftStep} from './types';
 
 const BLANK_ADDRESS: AddressFields = {
   street: '',

@@ -1,8 +1,12 @@
+import type {
+  Draft,
+  DraftMarker,
+  DraftStep,
+} from '@/entities/contribution/model/draft';
 import type {LocalPhoto} from '@/entities/photo/capture/model/localPhoto';
 import type {Coordinates} from '@/shared/lib/coordinates';
 
 import {getDraftDoors} from './draftSelectors';
-import type {Draft, DraftMarker, DraftStep} from './types';
 
 export type DraftChange = (draft: Draft) => Draft;
 

@@ -1,7 +1,10 @@
 import {getMarkerName} from '@/entities/building/model/getMarkerName';
+import type {
+  Draft,
+  DraftMarker,
+  DraftStep,
+} from '@/entities/contribution/model/draft';
 import type {LocalPhoto} from '@/entities/photo/capture/model/localPhoto';
-
-import type {Draft, DraftMarker, DraftStep} from './types';
 
 export function getDraftDoors({markers}: Draft): DraftMarker[] {
   return markers.filter(marker => marker.type === 'door');
@@ -48,20 +51,4 @@ export function findLocalPhoto(
   return [...draft.photos, ...draft.queuedPhotos].find(
     ({id}) => id === photoId,
   );
-}
-
-/** The address until the server formats it, with the number where `sourceAddress` has it. */
-export function formatDraftAddress({address, sourceAddress}: Draft): string {
-  const {street, houseNumber, postcode, city} = address;
-  if (street.trim() === '') {
-    return sourceAddress;
-  }
-  const isNumberFirst = /^\d/.test(sourceAddress) && !/^\d/.test(street);
-  const lines = isNumberFirst
-    ? [`${houseNumber} ${street}`, `${city} ${postcode}`]
-    : [`${street} ${houseNumber}`, `${postcode} ${city}`];
-  return lines
-    .map(line => line.trim())
-    .filter(Boolean)
-    .join(', ');
 }

@@ -1,5 +1,6 @@
 import {ValidationError, type AnyObjectSchema} from 'yup';
 
+import type {Draft} from '@/entities/contribution/model/draft';
 import {i18n} from '@/shared/i18n/i18n';
 
 import {getDistinctName, getDraftDoors} from './draftSelectors';
@@ -10,7 +11,7 @@ import {
   noteSchema,
 } from './schemas';
 import {serializePayload} from './toSubmission';
-import type {Draft, Stage} from './types';
+import type {Stage} from './types';
 
 const t = i18n.getFixedT(null, 'contributionEditor', 'errors');
 

@@ -8,10 +8,13 @@ import {
 } from 'yup';
 
 import {includesUnit} from '@/entities/building/model/unitRanges';
+import type {
+  AddressFields,
+  MarkerFields,
+  StepFields,
+} from '@/entities/contribution/model/draft';
 import {limits} from '@/shared/api/generated/limits';
 import {i18n} from '@/shared/i18n/i18n';
-
-import type {AddressFields, MarkerFields, StepFields} from './types';
 
 const t = i18n.getFixedT(null, 'contributionEditor', 'errors');
 

@@ -1,8 +1,12 @@
 import type {Directions, Marker, Step} from '@/entities/building/model/types';
+import type {
+  AddressFields,
+  Draft,
+  DraftMarker,
+  DraftStep,
+} from '@/entities/contribution/model/draft';
 import type {DirectionsSubmission} from '@/entities/contribution/model/types';
 import type {Coordinates} from '@/shared/lib/coordinates';
-
-import type {AddressFields, Draft, DraftMarker, DraftStep} from './types';
 
 function trimToNull(text: string): string | null {
   return text.trim() || null;

@@ -1,12 +1,12 @@
 import {useRef, useState} from 'react';
 
+import type {Draft} from '@/entities/contribution/model/draft';
+import {useDraftStorage} from '@/entities/contribution/model/draftStorage';
 import type {LocalPhoto} from '@/entities/photo/capture/model/localPhoto';
 import {useLocalPhotos} from '@/entities/photo/capture/model/useLocalPhotos';
 import {useDevice} from '@/shared/storage/device';
 
 import type {DraftChange} from './draftChanges';
-import {useDraftStorage} from './draftStorage';
-import type {Draft} from './types';
 
 interface DraftControl {
   draft: Draft;

@@ -3,6 +3,8 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
+import type {Draft, DraftMarker} from '@/entities/contribution/model/draft';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
 import {useSubmitContribution} from '@/entities/contribution/model/useSubmitContribution';
 import {useIsOnline} from '@/shared/lib/useIsOnline';
 import {QueueStorageError} from '@/shared/mutation-queue/model/errors';
@@ -10,10 +12,10 @@ import type {RootScreenProps} from '@/shared/navigation/routes';
 import {useToast} from '@/shared/ui/Toast';
 
 import type {DraftChange} from './draftChanges';
-import {formatDraftAddress, getUsedPhotos} from './draftSelectors';
+import {getUsedPhotos} from './draftSelectors';
 import {findProblems, type Problem} from './findProblems';
 import {toSubmission} from './toSubmission';
-import {STAGES, type Draft, type DraftMarker, type Stage} from './types';
+import {STAGES, type Stage} from './types';
 import {useDraft} from './useDraft';
 
 /** What fills the screen: the current stage, or a page opened from it. */
@@ -118,11 +120,7 @@ export function useEditor(initialDraft: Draft): Editor {
       setHasSubmitFailed(true);
       return;
     }
-    deleteDraft(
-      [...draft.photos, ...draft.queuedPhotos].filter(
-        photo => !usedPhotos.includes(photo),
-      ),
-    );
+    deleteDraft(draft.photos.filter(photo => !usedPhotos.includes(photo)));
     showToast({message: isOnline ? t('submitted') : t('queued')});
     navigation.popTo('Drawer', {screen: 'MyContributions'});
   }

@@ -4,6 +4,8 @@ import {
   useBuilding,
   useResolvedAddresses,
 } from '@/entities/building/api/buildingQueries';
+import type {Draft} from '@/entities/contribution/model/draft';
+import {useDraftStorage} from '@/entities/contribution/model/draftStorage';
 import {useResubmissionSource} from '@/entities/contribution/model/useResubmissionSource';
 import {hasErrorCode} from '@/shared/api/ApiError';
 import {useIsOnline} from '@/shared/lib/useIsOnline';
@@ -17,8 +19,6 @@ import {
   createBuildingDraft,
   createCorrectionDraft,
 } from './createDraft';
-import {useDraftStorage} from './draftStorage';
-import type {Draft} from './types';
 
 export type EditorParams = NonNullable<RootStackParams['ContributionEditor']>;
 

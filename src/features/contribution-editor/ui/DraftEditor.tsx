@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 
+import type {Draft} from '@/entities/contribution/model/draft';
 import {useLocalPhotoUris} from '@/entities/photo/capture/model/useLocalPhotoUris';
 import {LocalPhotoUrisContext} from '@/entities/photo/ui/Photo';
 
 import {addMarker, updateMarker} from '../model/draftChanges';
 import {getUsedPhotos} from '../model/draftSelectors';
-import type {Draft} from '../model/types';
 import {useEditor, type Editor} from '../model/useEditor';
 import {MarkerPage} from './MarkerPage';
 import {PositionPage} from './PositionPage';

@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/ui/Button';
 import {FieldError} from '@/components/ui/FieldError';
 import {IconButton} from '@/components/ui/IconButton';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Screen} from '@/shared/ui/Screen';
 
-import {formatDraftAddress} from '../model/draftSelectors';
 import type {Editor} from '../model/useEditor';
 import {useFocusedBackHandler} from '../model/useFocusedBackHandler';
 import {SaveFailedNotice} from './DraftNotices';

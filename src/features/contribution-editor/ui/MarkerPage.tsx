@@ -5,17 +5,17 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {markerIcons} from '@/entities/building/model/icons';
+import type {
+  DraftMarker,
+  MarkerFields,
+} from '@/entities/contribution/model/draft';
 import {PhotoField} from '@/entities/photo/capture/ui/PhotoField';
 import {FormTextField} from '@/shared/ui/FormTextField';
 
 import {removeMarker, setPhoto, updateMarker} from '../model/draftChanges';
 import {findLocalPhoto, getOwnSteps} from '../model/draftSelectors';
 import {markerSchema} from '../model/schemas';
-import {
-  MARKER_TYPES,
-  type DraftMarker,
-  type MarkerFields,
-} from '../model/types';
+import {MARKER_TYPES} from '../model/types';
 import {useDraftForm} from '../model/useDraftForm';
 import type {Editor} from '../model/useEditor';
 import {ChoiceField} from './ChoiceField';

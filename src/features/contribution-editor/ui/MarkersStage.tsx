@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {markerIcons} from '@/entities/building/model/icons';
+import type {DraftMarker} from '@/entities/contribution/model/draft';
 import {limits} from '@/shared/api/generated/limits';
 import {getTextColor} from '@/shared/theme/createTheme';
 import {mapColors} from '@/shared/theme/mapColors';
@@ -17,7 +18,7 @@ import {
   getDraftDoors,
 } from '../model/draftSelectors';
 import {findMessage} from '../model/findProblems';
-import {MARKER_TYPES, type DraftMarker} from '../model/types';
+import {MARKER_TYPES} from '../model/types';
 import type {StageProps} from '../model/useEditor';
 import {DraftMap} from './DraftMap';
 import {ItemRow} from './ItemRow';

@@ -11,6 +11,8 @@ import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {Text} from '@/components/ui/Text';
 import {createMapMarkers} from '@/entities/building/ui/createMapMarkers';
+import type {Draft, DraftMarker} from '@/entities/contribution/model/draft';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
 import {useMember} from '@/entities/session/model/useSession';
 import {getDistanceMeters, type Coordinates} from '@/shared/lib/coordinates';
 import {formatDistance} from '@/shared/lib/format';
@@ -21,8 +23,6 @@ import {MapPanel} from '@/shared/ui/map/MapPanel';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 
-import {formatDraftAddress} from '../model/draftSelectors';
-import type {Draft, DraftMarker} from '../model/types';
 import {useFocusedBackHandler} from '../model/useFocusedBackHandler';
 import {usePositionPicker} from '../model/usePositionPicker';
 import {Crosshair} from './Crosshair';

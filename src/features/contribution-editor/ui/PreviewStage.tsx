@@ -13,10 +13,10 @@ import type {Directions, Marker} from '@/entities/building/model/types';
 import {DoorPicker} from '@/entities/building/ui/DoorPicker';
 import {DoorSummary} from '@/entities/building/ui/DoorSummary';
 import {StepView} from '@/entities/building/ui/StepView';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
 import {FormTextField} from '@/shared/ui/FormTextField';
 import {Section} from '@/shared/ui/Section';
 
-import {formatDraftAddress} from '../model/draftSelectors';
 import {noteSchema} from '../model/schemas';
 import {toDirections} from '../model/toSubmission';
 import {useDraftForm} from '../model/useDraftForm';

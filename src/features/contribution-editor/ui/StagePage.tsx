@@ -2,14 +2,14 @@ import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ComponentType, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {FieldError} from '@/components/ui/FieldError';
 import {IconButton} from '@/components/ui/IconButton';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
+import {FormScrollView} from '@/shared/ui/FormScrollView';
 import {Screen} from '@/shared/ui/Screen';
 
-import {formatDraftAddress} from '../model/draftSelectors';
 import {findMessage, findProblems} from '../model/findProblems';
 import {STAGES, type Stage} from '../model/types';
 import type {Editor, StageProps} from '../model/useEditor';
@@ -90,13 +90,12 @@ export function StagePage({editor}: {editor: Editor}): ReactElement {
         </>
       }>
       <StageTabs editor={editor} />
-      <ScrollView
+      <FormScrollView
         key={stage}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{flexGrow: 1, gap: 20, padding: 16}}>
         <DraftNotices editor={editor} />
         <StageView editor={editor} problems={problems} />
-      </ScrollView>
+      </FormScrollView>
       <LeaveSheet
         editor={editor}
         isOpen={isLeaveSheetOpen}

@@ -1,7 +1,7 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -11,6 +11,8 @@ import {
 } from '@/entities/building/api/useAddressSearch';
 import {splitAddress} from '@/entities/building/model/splitAddress';
 import {AddressRow} from '@/entities/building/ui/AddressRow';
+import {formatDraftAddress} from '@/entities/contribution/model/formatDraftAddress';
+import {useDrafts} from '@/entities/contribution/model/useDrafts';
 import {formatAge} from '@/shared/lib/format';
 import type {RootScreenProps} from '@/shared/navigation/routes';
 import {useDevice} from '@/shared/storage/device';
@@ -22,8 +24,6 @@ import {SearchField} from '@/shared/ui/SearchField';
 import {RowGroup, Section} from '@/shared/ui/Section';
 import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 
-import {formatDraftAddress} from '../model/draftSelectors';
-import {useDraftStorage} from '../model/draftStorage';
 import type {EditorParams} from '../model/useInitialDraft';
 
 /** Chooses the address to work on, or a draft to continue. */
@@ -77,9 +77,7 @@ function DraftList({
 }): ReactElement {
   const {t} = useTranslation('contributionEditor');
   const {clock} = useDevice();
-  const storage = useDraftStorage();
-  const [drafts, setDrafts] = useState(storage.list);
-  useFocusEffect(useCallback(() => setDrafts(storage.list()), [storage]));
+  const drafts = useDrafts();
 
   if (drafts.length === 0) {
     return (

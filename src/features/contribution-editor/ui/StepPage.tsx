@@ -4,6 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 
 import {markerIcons, stepIcons} from '@/entities/building/model/icons';
+import type {
+  DraftMarker,
+  DraftStep,
+  StepFields,
+} from '@/entities/contribution/model/draft';
 import {PhotoField} from '@/entities/photo/capture/ui/PhotoField';
 import {limits} from '@/shared/api/generated/limits';
 import {FormTextField} from '@/shared/ui/FormTextField';
@@ -18,12 +23,7 @@ import {
   isBlankStep,
 } from '../model/draftSelectors';
 import {createStepSchema} from '../model/schemas';
-import {
-  STEP_KINDS,
-  type DraftMarker,
-  type DraftStep,
-  type StepFields,
-} from '../model/types';
+import {STEP_KINDS} from '../model/types';
 import {useDraftForm} from '../model/useDraftForm';
 import type {Editor} from '../model/useEditor';
 import {ChoiceField, type ChoiceOption} from './ChoiceField';
@@ -83,6 +83,17 @@ export function StepPage({editor, step}: StepPageProps): ReactElement {
         message: t('step.deleteMessage'),
         onConfirm: deleteStep,
       }}>
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('step.text')}
+        placeholder={t(`step.textExamples.${step.kind}`)}
+        hint={t('step.textLength', {
+          length: step.text.length,
+          maxLength: limits.StepInput.text.maxLength,
+        })}
+      />
       <ChoiceField
         control={control}
         name="kind"
@@ -93,38 +104,25 @@ export function StepPage({editor, step}: StepPageProps): ReactElement {
           label: t(`building:stepKinds.${value}`),
         }))}
       />
-      <View className="gap-4">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
         <FormTextField
-          multiline
           control={control}
-          name="text"
-          label={t('step.text')}
-          placeholder={t(`step.textExamples.${step.kind}`)}
-          hint={t('step.textLength', {
-            length: step.text.length,
-            maxLength: limits.StepInput.text.maxLength,
-          })}
+          name="floor"
+          label={t('step.floor')}
+          hint={t('step.floorHint')}
+          className="min-w-32 flex-1"
+          keyboardType={FLOOR_KEYBOARD}
+          enterKeyHint="done"
         />
-        <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-          <FormTextField
-            control={control}
-            name="floor"
-            label={t('step.floor')}
-            hint={t('step.floorHint')}
-            className="min-w-28 flex-1"
-            keyboardType={FLOOR_KEYBOARD}
-            enterKeyHint="done"
-          />
-          <FormTextField
-            control={control}
-            name="doorbellName"
-            label={t('step.doorbellName')}
-            className="min-w-40 flex-[2]"
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        </View>
+        <FormTextField
+          control={control}
+          name="doorbellName"
+          label={t('step.doorbellName')}
+          className="min-w-32 flex-1"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
       </View>
       <PhotoField
         photoId={photoId}

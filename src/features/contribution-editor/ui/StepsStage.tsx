@@ -10,6 +10,7 @@ import {v4 as createUuid} from 'uuid';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {Text} from '@/components/ui/Text';
+import type {DraftStep} from '@/entities/contribution/model/draft';
 import {limits} from '@/shared/api/generated/limits';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Notice} from '@/shared/ui/Notice';
@@ -22,7 +23,6 @@ import {
   getDraftDoors,
 } from '../model/draftSelectors';
 import {findMessage} from '../model/findProblems';
-import type {DraftStep} from '../model/types';
 import type {StageProps} from '../model/useEditor';
 import {ItemRow} from './ItemRow';
 

@@ -9,8 +9,8 @@ import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {useQueuedSubmissions} from '@/entities/contribution/model/useQueuedSubmission';
 import {Screen} from '@/shared/ui/Screen';
 
+import {OwnList} from './OwnList';
 import {RequestedList} from './RequestedList';
-import {SubmittedList} from './SubmittedList';
 
 const tabs = ['mine', 'requested'] as const;
 
@@ -46,7 +46,7 @@ export function MyContributionsScreen(): ReactElement {
           onChange={setTab}
         />
       </View>
-      {tab === 'mine' ? <SubmittedList /> : <RequestedList />}
+      {tab === 'mine' ? <OwnList /> : <RequestedList />}
     </Screen>
   );
 }

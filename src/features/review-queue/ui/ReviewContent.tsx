@@ -33,7 +33,8 @@ export function ReviewContent({
   const {t} = useTranslation(['reviewQueue', 'contribution']);
   const review = useReview(contribution);
   const [isRejecting, setIsRejecting] = useState(false);
-  const {status, payload, author, authorNote, reviewer} = contribution;
+  const {status, payload, author, authorNote, reviewer, resolvedAt} =
+    contribution;
   const formerMember = t('contribution:formerMember');
   const authorName = author?.displayName ?? formerMember;
 
@@ -96,7 +97,13 @@ export function ReviewContent({
         </>
       ) : (
         <>
-          {status === 'pending' && <Notice message={t('review.requestHint')} />}
+          {status === 'pending' && (
+            <Notice
+              message={
+                resolvedAt ? t('review.resolvedHint') : t('review.requestHint')
+              }
+            />
+          )}
           <OpenAddressButton variant="secondary" contribution={contribution} />
         </>
       )}
@@ -116,7 +123,11 @@ export function ReviewContent({
         title={t('rejection.title')}
         message={t('rejection.message', {name: authorName})}
         label={t('rejection.label')}
-        placeholder={t('rejection.placeholder')}
+        placeholder={
+          payload
+            ? t('rejection.placeholder')
+            : t('rejection.requestPlaceholder')
+        }
         submitLabel={t('rejection.submit')}
         errorMessage={review.rejectionErrorMessage}
         onSubmit={review.reject}

@@ -27,6 +27,10 @@ export function usePhotoUpload(photo: LocalPhoto): PhotoUpload {
   const {error, isError, isSuccess, refetch} = useQuery({
     queryKey: ['local-photo', 'upload', photo.id],
     async queryFn() {
+      // A reconnection of the socket invalidates every query, this one included.
+      if (localPhotos.isUploaded(photo)) {
+        return true;
+      }
       queryClient.setQueryData(progressKey, 0);
       await localPhotos.upload(photo, {
         onProgress: fraction => queryClient.setQueryData(progressKey, fraction),

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Card} from '@/components/ui/Card';
 import {useContributionList} from '@/entities/contribution/api/contributionQueries';
+import {useDrafts} from '@/entities/contribution/model/useDrafts';
 import {useQueuedSubmissions} from '@/entities/contribution/model/useQueuedSubmission';
 import {CardList} from '@/entities/contribution/ui/CardList';
 import {ContributionHeading} from '@/entities/contribution/ui/ContributionHeading';
@@ -16,6 +17,7 @@ import {
   mergeContributions,
   type ContributionSummary,
 } from '../model/contributionSummary';
+import {DraftCard} from './DraftCard';
 
 function SubmittedCard({
   summary,
@@ -36,17 +38,31 @@ function SubmittedCard({
   );
 }
 
-export function SubmittedList(): ReactElement {
+export function OwnList(): ReactElement {
   const {t} = useTranslation('myContributions');
   const query = useContributionList('mine');
   const entries = useQueuedSubmissions();
+  const summaries = mergeContributions(
+    entries,
+    query.data?.contributions ?? [],
+  );
+  // A draft has the id of its submission, and `useDrafts` lags until the next focus.
+  const drafts = useDrafts().filter(
+    draft => !summaries.some(({id}) => id === draft.id),
+  );
 
   return (
     <CardList
       query={query}
-      items={mergeContributions(entries, query.data?.contributions ?? [])}
-      getKey={summary => summary.id}
-      renderCard={summary => <SubmittedCard summary={summary} />}
+      items={[...drafts, ...summaries]}
+      getKey={item => item.id}
+      renderCard={item =>
+        'status' in item ? (
+          <SubmittedCard summary={item} />
+        ) : (
+          <DraftCard draft={item} />
+        )
+      }
       emptyState={
         <EmptyState
           icon={PencilLine}
