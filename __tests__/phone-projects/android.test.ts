@@ -19,7 +19,7 @@ jest.mock('react-native-permissions', () =>
 const MAIN = 'android/app/src/main';
 const manifest = readXml(`${MAIN}/AndroidManifest.xml`);
 const [application] = findElements(manifest, 'application');
-const [activity] = findElements(manifest, 'activity');
+const [mainActivity, shareActivity] = findElements(manifest, 'activity');
 
 const resourcePaths = fs
   .readdirSync(`${MAIN}/res`, {recursive: true})
@@ -49,10 +49,11 @@ test('queries exactly the schemes that the app probes', () => {
 });
 
 test('receives shared text and images', () => {
-  const shareFilter = findElements(activity, 'intent-filter').find(filter =>
-    getAttributeValues(filter, 'action', 'android:name').includes(
-      'android.intent.action.SEND',
-    ),
+  const shareFilter = findElements(shareActivity, 'intent-filter').find(
+    filter =>
+      getAttributeValues(filter, 'action', 'android:name').includes(
+        'android.intent.action.SEND',
+      ),
   );
 
   expect(getAttributeValues(shareFilter, 'data', 'android:mimeType')).toEqual([
@@ -62,7 +63,21 @@ test('receives shared text and images', () => {
 });
 
 test('delivers a share to the running activity', () => {
-  expect(activity.getAttribute('android:launchMode')).toBe('singleTask');
+  expect(mainActivity.getAttribute('android:launchMode')).toBe('singleTask');
+});
+
+test('lets no sender of a share start the main activity', () => {
+  expect(getAttributeValues(mainActivity, 'action', 'android:name')).toEqual([
+    'android.intent.action.MAIN',
+  ]);
+});
+
+test('has a class for each declared activity', () => {
+  const names = getAttributeValues(manifest, 'activity', 'android:name');
+
+  expect(fs.readdirSync(`${MAIN}/java/com/doorpath/app`)).toEqual(
+    expect.arrayContaining(names.map(name => `${name.slice(1)}.kt`)),
+  );
 });
 
 test('starts the component that index.js registers', () => {
