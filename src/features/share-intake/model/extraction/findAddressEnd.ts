@@ -1,7 +1,8 @@
-import {CALENDAR_WORDS, NUMBER_LABELS} from './proseVocabulary';
+import {CALENDAR_WORDS, NUMBER_LABELS, PERSON_TITLES} from './proseVocabulary';
 import {UNIT_WORDS} from './streetVocabulary';
 import {
   getAdjacent,
+  isFloorStart,
   isInSet,
   isNameWord,
   isPhoneNumberStart,
@@ -22,7 +23,7 @@ type MatchIndex = ReadonlyMap<number, StreetMatch>;
 /** Whether the token at `index` can be part of a unit, a postcode or a town. */
 function isTailToken(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!token || token.kind === 'other') {
+  if (!token || token.kind === 'other' || PERSON_TITLES.has(token.key)) {
     return false;
   }
   if (token.kind !== 'word') {
@@ -93,7 +94,10 @@ function classifyLine(
   if (line.length > MAX_LOCALITY_LINE_LENGTH) {
     return null;
   }
-  if (isUnitStart(tokens, start)) {
+  const hasFloor = line.some((_, offset) =>
+    isFloorStart(tokens, start + offset),
+  );
+  if (isUnitStart(tokens, start) || hasFloor) {
     return 'unit';
   }
   const firstDigitOffset = line.findIndex(token => token.kind !== 'word');
@@ -145,14 +149,28 @@ function findContinuationEnd(
   return addressEnd;
 }
 
+/** Extends an address over a unit below its postcode, unless a street follows that unit. */
+function findFinalUnitEnd(
+  tokens: Token[],
+  start: number,
+  matches: MatchIndex,
+): number {
+  const end = start + 2;
+  const isOwnLine = isLineEnd(tokens, start) && isLineEnd(tokens, end);
+  return isOwnLine && isUnitStart(tokens, start) && !matches.has(end)
+    ? end
+    : start;
+}
+
 /** Returns the index after the last token of the address whose street is `match`. */
 export function findAddressEnd(
   tokens: Token[],
   match: StreetMatch,
   matches: MatchIndex,
 ): number {
-  const end = findTailEnd(tokens, match.end, matches);
-  return hasPostcode(tokens, match.end, end)
-    ? end
-    : findContinuationEnd(tokens, end, matches);
+  const tailEnd = findTailEnd(tokens, match.end, matches);
+  const end = hasPostcode(tokens, match.end, tailEnd)
+    ? tailEnd
+    : findContinuationEnd(tokens, tailEnd, matches);
+  return findFinalUnitEnd(tokens, end, matches);
 }

@@ -16,11 +16,10 @@ import {
   isPlainNameWord,
   isProperNameWord,
   isQuantity,
+  isShortNumber,
   MAX_NAME_LENGTH,
 } from './tokenRules';
 import type {StreetMatch, Token} from './types';
-
-const SHORT_NUMBER = /^\d{1,3}\D?$/;
 
 /** Returns the word after a house number; a comma may follow a number that opens a clause. */
 function getAfterNumber(tokens: Token[], index: number): Token | undefined {
@@ -33,9 +32,9 @@ function getAfterNumber(tokens: Token[], index: number): Token | undefined {
 
 /** False for "Lindenstraße" in "1 Lindenstraße 5", where 1 numbers a list item. */
 function isUnnumberedCompound(tokens: Token[], index: number): boolean {
-  const nextKey = getAdjacent(tokens, index + 1)?.key ?? '';
   return (
-    isCompoundStreet(tokens[index]?.key ?? '') && !SHORT_NUMBER.test(nextKey)
+    isCompoundStreet(tokens[index]?.key ?? '') &&
+    !isShortNumber(getAdjacent(tokens, index + 1))
   );
 }
 
@@ -53,6 +52,10 @@ function matchNumberNameType(
   tokens: Token[],
   start: number,
 ): StreetMatch | null {
+  // "8 Mile Rd" is a street; "300 ft past Main St" is a distance.
+  if (isQuantity(tokens, start) && !tokens[start + 1]?.isCapitalized) {
+    return null;
+  }
   let match: StreetMatch | null = null;
   let isProperName = !isQuantity(tokens, start);
   for (let length = 1; length <= MAX_NAME_LENGTH; length++) {

@@ -1,4 +1,4 @@
-import {CALENDAR_WORDS} from './proseVocabulary';
+import {CALENDAR_WORDS, PERSON_TITLES} from './proseVocabulary';
 import {
   AMBIGUOUS_LEADING_TYPES,
   AMBIGUOUS_TRAILING_TYPES,
@@ -24,6 +24,8 @@ import {
 import type {StreetMatch, Token} from './types';
 
 const MAX_UNTYPED_NAME_LENGTH = 4;
+/** Tells Dutch streets of one name apart: "2e Elzenstraat". */
+const DUTCH_ORDINAL = /^[1-4]e$/;
 
 /** Returns the index of the street's last word, for the house number at `numberIndex`. */
 function findNameEnd(tokens: Token[], numberIndex: number): number | null {
@@ -56,6 +58,19 @@ function findNameStart(tokens: Token[], lastIndex: number): number {
     start++;
   }
   return start;
+}
+
+/** Corrects `nameStart` for a compound street, which is complete as one word. */
+function findCompoundStart(
+  tokens: Token[],
+  nameStart: number,
+  lastIndex: number,
+): number {
+  if (isInSet(tokens[nameStart], PERSON_TITLES)) {
+    return lastIndex;
+  }
+  const previousKey = getPreceding(tokens, nameStart)?.key ?? '';
+  return DUTCH_ORDINAL.test(previousKey) ? nameStart - 1 : nameStart;
 }
 
 /** "Calle Mayor 5", "Paseo de la Castellana, 185", "aleja 29 listopada 11". */
@@ -105,7 +120,11 @@ function matchNameTypeNumber(
   const hasName = isNameWord(getPreceding(tokens, lastIndex));
   const start = findNameStart(tokens, lastIndex);
   if (isCompoundStreet(last.key)) {
-    return {start, end, evidence: 'streetWord'};
+    return {
+      start: findCompoundStart(tokens, start, lastIndex),
+      end,
+      evidence: 'streetWord',
+    };
   }
   if (hasName && TRAILING_TYPES.has(last.key)) {
     return {start: Math.min(start, lastIndex - 1), end, evidence: 'streetWord'};
@@ -132,8 +151,8 @@ function matchNameNumber(
 ): StreetMatch | null {
   const start = findNameStart(tokens, lastIndex);
   const name = tokens.slice(start, lastIndex + 1);
-  const isShortNumber = !/^\d{5}/.test(tokens[end - 1]?.key ?? '');
-  return isShortNumber && name.every(isPlainNameWord) && name.some(isFullWord)
+  const isZipCode = /^\d{5}/.test(tokens[end - 1]?.key ?? '');
+  return !isZipCode && name.every(isPlainNameWord) && name.some(isFullWord)
     ? {start, end, evidence: 'nameOnly'}
     : null;
 }

@@ -1,19 +1,58 @@
+import {matchNamedHouse} from './matchNamedHouse';
 import {matchNumberFirst} from './matchNumberFirst';
 import {matchNumberLast} from './matchNumberLast';
-import {isLabelled} from './tokenRules';
+import {ADDRESS_LABELS} from './proseVocabulary';
+import {UNIT_WORDS} from './streetVocabulary';
+import {
+  isFloorStart,
+  isInSet,
+  isLabelled,
+  isShortNumber,
+  MAX_NAME_LENGTH,
+} from './tokenRules';
 import type {Evidence, StreetMatch, Token} from './types';
 
 const HASH_NUMBER = /^#[1-9]\d{0,3}(?:-\d{1,3})?$/;
 const EVIDENCE_ORDER: Evidence[] = ['streetWord', 'ambiguousWord', 'nameOnly'];
 
-/** Reads the token at `index` as a house number and returns the best street beside it. */
+/** Whether the clause has a short number after `index`: "Delivery 3 Oak Road 14". */
+function hasLaterHouseNumber(tokens: Token[], index: number): boolean {
+  const next = tokens
+    .slice(index + 1, index + 1 + MAX_NAME_LENGTH)
+    .find(token => token.separator !== 'space' || token.kind !== 'word');
+  return next?.separator === 'space' && isShortNumber(next);
+}
+
+/** "Delivery 14 Oak Road", "Unit 4/22 Oak Road": a house number despite its label. */
+function matchLabelledNumber(
+  tokens: Token[],
+  index: number,
+): StreetMatch | null {
+  const label = tokens[index - 1];
+  const canBeHouseNumber =
+    isInSet(label, ADDRESS_LABELS) ||
+    (isInSet(label, UNIT_WORDS) && tokens[index]?.key.includes('/'));
+  if (!canBeHouseNumber || hasLaterHouseNumber(tokens, index)) {
+    return null;
+  }
+  const matches = matchNumberFirst(tokens, index);
+  return matches.find(match => match?.evidence === 'streetWord') ?? null;
+}
+
+/** Returns the best street around the house number or street type at `index`. */
 export function matchStreet(
   tokens: Token[],
   index: number,
 ): StreetMatch | null {
   const token = tokens[index];
-  if (!token || token.kind === 'word' || isLabelled(tokens, index)) {
+  if (!token || isFloorStart(tokens, index)) {
     return null;
+  }
+  if (token.kind === 'word') {
+    return matchNamedHouse(tokens, index);
+  }
+  if (isLabelled(tokens, index)) {
+    return matchLabelledNumber(tokens, index);
   }
   if (token.kind !== 'number' && !HASH_NUMBER.test(token.key)) {
     return null;

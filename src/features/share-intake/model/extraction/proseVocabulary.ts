@@ -26,6 +26,14 @@ export const NUMBER_LABELS = createWordSet(
    codice zamówienie paczka przesyłka kod bestelling zending pakket tilaus lähetys`,
 );
 
+/** Number labels that also introduce an address: "Delivery 14 Oak Road". */
+export const ADDRESS_LABELS = createWordSet(
+  'delivery parcel package lieferung livraison colis entrega consegna',
+);
+
+/** Titles before a recipient's name. */
+export const PERSON_TITLES = createWordSet('mrs herr herrn frau mme');
+
 export const CALENDAR_WORDS = createWordSet(
   `january february march april may june july august september october november
    december feb apr jun jul aug sep sept oct nov dec januar februar märz mai juni
@@ -50,9 +58,10 @@ export const PROSE_WORDS = createWordSet(
    leave call ring knock use go get meet see deliver delivered delivering delivery
    pickup pick drop dropoff drop-off ship shipped shipping send sent arrive arrives
    arriving eta address destination customer recipient order tracking parcel
-   package phone attn code note notes total stop`,
+   package phone attn code note notes total stop asap pls onto signature`,
   `an bei bis für mit nach und oder um ist sind wird wurde ihr ihre dein deine noch
    bitte heute morgen danke lieferung liefern adresse empfänger bestellung telefon
+   zustellung abholung stopp kunde klingel klingeln
    pour avec chez dans ou est votre vos avant après entre merci demain
    aujourd'hui livraison livrer commande para con por su tu hoy gracias entrega
    entregar dirección pedido tuo oggi consegna indirizzo ordine naar voor met bij

@@ -3,11 +3,15 @@ import {parseCoordinates} from '@/shared/lib/coordinates';
 import {findAddresses} from './findAddresses';
 
 export const LINK_PATTERN =
-  /\b((?:https?:\/\/|www\.|geo:|google\.navigation:|(?:comgooglemaps|maps|waze):\/\/)[^\s<>"]+)/i;
+  /\b((?:https?:\/\/|www\.|maps\.(?:google|apple)\.|google\.[a-z.]{2,6}\/maps|geo:|google\.navigation:|(?:comgooglemaps|maps|waze):\/\/)[^\s<>"]+)/i;
 
 const MAX_LINK_LENGTH = 2048;
 const MAP_LINK =
   /^(?:geo:|google\.navigation:|comgooglemaps:|maps:|waze:|(?:https?:\/\/)?(?:www\.|ul\.)?(?:maps\.(?:google|apple)\.|google\.[a-z.]+\/maps|bing\.com\/maps|waze\.com\/|openstreetmap\.org\/))/i;
+
+/** "Rokin 18": in a link, a name and a number need no street word. */
+const NAME_AND_NUMBER =
+  /^[\p{L} .'-]{3,60} \d{1,4}\p{L}?(?:[ ,][\p{L}\d ,.'-]{0,80})?$/u;
 
 /** Where a link can state its destination, most specific first. Groups join as "lat,lng". */
 const DESTINATION_PATTERNS = [
@@ -50,13 +54,11 @@ export function readMapLink(link: string): string[] {
     return [];
   }
   const trimmedLink = link.replace(/[.,;!)]{1,3}$/, '');
-  for (const pattern of DESTINATION_PATTERNS) {
-    const groups = pattern.exec(trimmedLink)?.slice(1);
-    const destination =
-      groups && readDestination(decodeValue(groups.join(',')));
-    if (destination) {
-      return [destination];
-    }
-  }
-  return [];
+  const values = DESTINATION_PATTERNS.map(pattern =>
+    decodeValue(pattern.exec(trimmedLink)?.slice(1).join(',') ?? ''),
+  );
+  const destination =
+    values.map(readDestination).find(Boolean) ??
+    values.find(value => NAME_AND_NUMBER.test(value));
+  return destination ? [destination] : [];
 }

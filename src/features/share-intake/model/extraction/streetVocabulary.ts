@@ -122,6 +122,9 @@ export const NUMBER_MARKERS = createWordSet('no nr n nº n° num número д до
 /** Words that extend a house number: "12 bis". */
 export const NUMBER_SUFFIXES = createWordSet('bis ter quater hs');
 
+/** Unit words that follow an ordinal: "3rd floor", "3. OG". */
+export const FLOOR_WORDS = createWordSet('floor fl og stock etage piso andar');
+
 export const UNIT_WORDS = createWordSet(
   `apt apartment appt app flat unit suite ste floor fl room rm building bldg level lot
    whg wohnung etage og top stiege bât bâtiment piso puerta apto andar interno

@@ -4,13 +4,15 @@ import {
   PROSE_WORDS,
   QUANTITY_UNITS,
 } from './proseVocabulary';
-import {NAME_PARTICLES, UNIT_WORDS} from './streetVocabulary';
+import {FLOOR_WORDS, NAME_PARTICLES, UNIT_WORDS} from './streetVocabulary';
 import type {Token} from './types';
 
 /** The longest street name, in tokens. */
 export const MAX_NAME_LENGTH = 7;
 
 const ORDINAL = /^\d{1,3}(?:st|nd|rd|th|e|er|eme|º|ª|°)$/;
+const DOTTED_ORDINAL = /^\d{1,2}\.$/;
+const SHORT_NUMBER = /^\d{1,3}\D?$/;
 const POSTCODE =
   /^(?:(?:[a-z]{1,2}-)?\d{4,6}|\d{5}-\d{3,4}|\d{2}-\d{3}|\d{4}-\d{3}|\d{4}[a-z]{2})$/;
 /** Postcodes of two tokens: British, Canadian, and Swedish, Czech or Greek. */
@@ -103,6 +105,21 @@ export function isLabelled(tokens: Token[], index: number): boolean {
     !isRegionCode(label) &&
     (isInSet(label, NUMBER_LABELS) || isInSet(label, UNIT_WORDS))
   );
+}
+
+/** Whether a floor such as "3rd floor" or "3. OG" starts at `index`. */
+export function isFloorStart(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  return (
+    token !== undefined &&
+    (isOrdinal(token) || DOTTED_ORDINAL.test(token.text)) &&
+    isInSet(getAdjacent(tokens, index + 1), FLOOR_WORDS)
+  );
+}
+
+/** Whether `token` is too short for a postcode, as most house numbers are. */
+export function isShortNumber(token: Token | undefined): boolean {
+  return token !== undefined && SHORT_NUMBER.test(token.key);
 }
 
 export function isPostcodeStart(tokens: Token[], index: number): boolean {

@@ -1,15 +1,11 @@
+import {cleanText} from './cleanText';
 import {foldText} from './foldText';
-import {isCompoundStreet} from './streetVocabulary';
+import {isCompoundStreet, TRAILING_TYPES} from './streetVocabulary';
 import type {Separator, Token, TokenKind} from './types';
 
 const MAX_TOKEN_LENGTH = 48;
 const MAX_ABBREVIATION_LENGTH = 5;
 const LINE_ENDING = /[\n\r\u2028\u2029]/;
-const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-/** Two tokens written without a space: "Hauptstr.5", "C/Mayor", "18#63". */
-const MISSING_SPACE =
-  /(str\.(?=\d)|\d(?=#)|\b(?:ul|al|av|nr|no)\.(?=[\p{L}\d])|\bc\/(?=\p{L}{2}))/giu;
 /** A run of token characters, or one punctuation mark. "4,2", "8:30" and "6 1/2" stay whole. */
 const LEXEME =
   /\d{1,5}(?: 1\/2|[,:]\d\d?(?!\d)[^\s,;]*)|[^\s,;:|•·()[\]<>!?"“”„«»*_]+|\S/g;
@@ -20,7 +16,7 @@ const WORD = /^\p{L}[\p{L}\p{M}'’./°-]*$/u;
 const HOUSE_NUMBER =
   /^[1-9]\d{0,4}(?:-?(?:\p{L}|bis|ter|hs)| 1\/2)?(?:[-–/]\d{1,4}\p{L}?){0,2}$/u;
 const CODE = /^(?:#?[\p{L}\d°-]{1,8}|\d{5}-\d{3,4}|#)$/u;
-const TIME = /^\d{1,2}(?:[ap]m|h\d\d)$/;
+const TIME = /^(?:\d{1,2}-)?\d{1,2}(?:[ap]m|h\d\d)$/;
 
 function classifyKey(key: string): TokenKind {
   if (key.length > MAX_TOKEN_LENGTH) {
@@ -70,12 +66,23 @@ function tokenizeLine(line: string): Token[] {
   return tokens;
 }
 
+/** Whether a line starts with the type of the previous line's street: "14 Oak\nRoad, Leeds". */
+function isWrappedStreetType(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  const nextSeparator = tokens[index + 1]?.separator ?? 'line';
+  return (
+    token?.separator === 'line' &&
+    TRAILING_TYPES.has(token.key) &&
+    tokens[index - 1]?.kind === 'word' &&
+    (nextSeparator === 'comma' || nextSeparator === 'line')
+  );
+}
+
 export function tokenize(text: string): Token[] {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(MISSING_SPACE, '$1 ')
-    .split(LINE_ENDING)
-    .flatMap(tokenizeLine);
+  const tokens = cleanText(text).split(LINE_ENDING).flatMap(tokenizeLine);
+  return tokens.map((token, index) =>
+    isWrappedStreetType(tokens, index) ? {...token, separator: 'space'} : token,
+  );
 }
 
 /** Rebuilds the text of `tokens` on one line. */
