@@ -95,9 +95,7 @@ describe('candidates', () => {
     await shareText(lines.join('\n'));
 
     expect(screen.getByText('10 addresses found')).toBeOnTheScreen();
-    expect(
-      screen.getByText('There are more than 10 addresses'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('More than 10 addresses')).toBeOnTheScreen();
   });
 
   test('offer the matches of an ambiguous address', async () => {

@@ -47,6 +47,20 @@ test('closes the screens of the previous share', async () => {
   expect(await screen.findByLabelText('Search an address')).toBeOnTheScreen();
 });
 
+test('keeps an open editor below the next share', async () => {
+  const app = new TestApp({role: 'contributor'});
+  await app.start();
+  await app.device.share(SHARE);
+  await pressButton(/^Mill Lane 12.*No data/);
+  await pressButton('Add this building');
+
+  await app.device.share({type: 'text', text: 'Deliver to Station Road 4'});
+  await screen.findByText('Station Road 4');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('House number')).toBeOnTheScreen();
+});
+
 test('does not open a handled share again after a restart', async () => {
   const app = new TestApp();
   await app.start();

@@ -1,8 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, type NavigationState} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
 import {usePendingShareStore} from './pendingShareStore';
+
+/** Screens that only show an address. Any other can hold unsaved input. */
+const ADDRESS_SCREENS = ['AddressDetail', 'Guidance'];
+
+/** Whether only the previous share's address is open above Share Intake. */
+function canPopToShareIntake(state: NavigationState | undefined): boolean {
+  const names = state?.routes.map(route => route.name) ?? [];
+  return names
+    .slice(names.lastIndexOf('ShareIntake') + 1)
+    .every(name => ADDRESS_SCREENS.includes(name));
+}
 
 /** Opens Share Intake for each share. Call it once, in the member's navigator. */
 export function useOpenPendingShare(): void {
@@ -13,7 +24,8 @@ export function useOpenPendingShare(): void {
     const share = pendingShare && takeShare();
     if (share) {
       // Without `pop`, each share of a round would add screens, with their maps.
-      navigation.navigate('ShareIntake', {share}, {pop: true});
+      const pop = canPopToShareIntake(navigation.getState());
+      navigation.navigate('ShareIntake', {share}, {pop});
     }
   }, [pendingShare, takeShare, navigation]);
 }

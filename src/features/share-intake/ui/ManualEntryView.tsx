@@ -68,7 +68,7 @@ export function ManualEntryView({
         <Notice title={title} message={message} action={retryAction} />
       ) : (
         <EmptyState
-          className="grow-0 px-0 py-0"
+          className="grow-0 px-0 pb-0 pt-2"
           icon={isUnreadable ? ImageOff : SearchX}
           title={title}
           message={message}
