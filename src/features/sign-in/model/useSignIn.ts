@@ -55,9 +55,9 @@ export function useSignIn(): SignIn {
     }
     try {
       await signIn((await api.post('/auth/google', {body: {idToken}})).token);
-    } catch (error) {
-      if (!hasErrorCode(error, 'email_verification_required')) {
-        throw error;
+    } catch (refusal) {
+      if (!hasErrorCode(refusal, 'email_verification_required')) {
+        throw refusal;
       }
       setGoogleIdToken(idToken);
     }
