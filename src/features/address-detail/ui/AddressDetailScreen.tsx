@@ -27,7 +27,7 @@ import {AddressMap} from './AddressMap';
 import {DriveChooser} from './DriveChooser';
 
 const SHEET_FRACTION = 0.6;
-const MIN_SHEET_HEIGHT = 240;
+const MIN_SHEET_HEIGHT = 256;
 
 export function AddressDetailScreen({
   route,
