@@ -8,6 +8,7 @@ from doorpath.auth.models import SignInCode, User, UserSession
 from doorpath.contributions.erasure import erase_author_data
 from doorpath.database import db, get_current_time
 from doorpath.organizations.members import leave_all_organizations
+from doorpath.photos.service import delete_unreferenced_uploads
 
 
 def request_account_deletion(user_id: UUID) -> None:
@@ -22,4 +23,5 @@ def request_account_deletion(user_id: UUID) -> None:
 def erase_account(user: User) -> None:
     """Delete the user. Memberships, unlocks and lists cascade; approved data loses its author."""
     erase_author_data(user.id)
+    delete_unreferenced_uploads(user.id)
     db.session.delete(user)

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 import structlog
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.auth.identity import Member
@@ -123,11 +123,19 @@ def lock_readable_photos(member: Member, photo_ids: Collection[UUID]) -> None:
 
 def delete_unreferenced_photo_batch() -> int:
     """Delete up to DELETION_BATCH_SIZE expired photos and return their number."""
+    is_expired = Photo.created_at < get_current_time() - UNREFERENCED_PHOTO_LIFETIME
+    return _delete_unreferenced_photos(
+        select(Photo.id).where(is_expired).limit(DELETION_BATCH_SIZE)
+    )
+
+
+def delete_unreferenced_uploads(user_id: UUID) -> None:
+    _delete_unreferenced_photos(select(Photo.id).where(Photo.uploaded_by == user_id))
+
+
+def _delete_unreferenced_photos(id_query: Select[UUID]) -> int:
     candidate_ids = db.session.scalars(
-        select(Photo.id)
-        .where(Photo.created_at < get_current_time() - UNREFERENCED_PHOTO_LIFETIME, ~IS_REFERENCED)
-        .limit(DELETION_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
+        id_query.where(~IS_REFERENCED).with_for_update(skip_locked=True)
     ).all()
     # A second statement also sees references that were committed while the first one ran.
     storage_keys = db.session.scalars(

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select, text
@@ -8,8 +8,13 @@ from doorpath.auth.tasks import erase_deleted_accounts
 from doorpath.contributions.models import Contribution
 from doorpath.database import Base, db
 from doorpath.organizations.models import Role
+from doorpath.photos.models import Photo
+from doorpath.photos.schemas import PhotoSize
+from doorpath.photos.storage import get_photo_path
+from tests.contributions.builders import build_new_building, build_step, submit_contribution
 from tests.factories import create_available_building, create_membership, create_photo
 from tests.helpers import count_rows, create_client, run_concurrently, sign_in
+from tests.photos.images import upload_photo
 
 
 @pytest.fixture
@@ -79,6 +84,30 @@ def test_approved_building_stays_without_an_author(
     assert building["counts"]["steps"] == 1
     assert db.session.scalars(select(Contribution.author_id)).all() == [None]
     assert find_tables_containing(str(user_id)) == find_tables_containing("0401234567") == []
+
+
+def test_erasure_deletes_the_photos_of_unapproved_work(contributor_client):
+    photo_id = upload_photo(contributor_client)
+    storage_key = db.session.get_one(Photo, UUID(photo_id)).storage_key
+    submit_contribution(
+        contributor_client, build_new_building(steps=[build_step(photoId=photo_id)])
+    )
+
+    contributor_client.delete("/me")
+
+    assert count_rows(Photo) == 0
+    assert not any(get_photo_path(storage_key, size).exists() for size in PhotoSize)
+
+
+def test_erasure_keeps_the_photos_of_approved_directions(contributor_client, admin_client):
+    photo_id = upload_photo(contributor_client)
+    body = build_new_building(steps=[build_step(photoId=photo_id)])
+    contribution_id = submit_contribution(contributor_client, body)
+    admin_client.post(f"/contributions/{contribution_id}/approve", json={})
+
+    contributor_client.delete("/me")
+
+    assert admin_client.get(f"/photos/{photo_id}").status_code == 200
 
 
 def test_scheduled_run_erases_after_a_lost_message(courier_client, lose_erasure_message):
