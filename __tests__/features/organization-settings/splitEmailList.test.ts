@@ -11,6 +11,24 @@ test.each([
   ['spreadsheet rows', 'Ana Ruiz\tana@example.com\t12\nBo Li\tbo@example.com'],
   ['a sentence', 'Add ana@example.com and (mailto:bo@example.com).'],
   ['a list with a rule', '- ana@example.com\n---\n- bo@example.com'],
+  [
+    'a sheet with a header row',
+    'Name\tE-mail\nAna\tana@example.com\nBo\tbo@example.com',
+  ],
+  ['a sheet with user names', 'a.ruiz\tana@example.com\nb.li\tbo@example.com'],
+  [
+    'quoted CSV',
+    '"Name";"Email"\n"Ruiz, Ana";"ana@example.com"\n"Bo";"bo@example.com"',
+  ],
+  ['a table with bars', '|Ana|ana@example.com|\n|Bo|bo@example.com|'],
+  ['single quotes', "'ana@example.com'; ‘bo@example.com’"],
+  [
+    'names that are addresses',
+    `'ana@old.example' <ana@example.com>; "bo@old.example" <bo@example.com>`,
+  ],
+  ['labels', 'Ana:ana@example.com\nCc:bo@example.com'],
+  ['bullets without a space', '-ana@example.com\n•bo@example.com'],
+  ['invisible marks', '\u202Aana@example.com\u202C\n\u200Bbo@example.com'],
 ])('finds the addresses in %s', (_name, text) => {
   expect(splitEmailList(text)).toEqual(expected);
 });
@@ -27,6 +45,12 @@ test('keeps an apostrophe and a plus sign', () => {
   ]);
 });
 
+test('does not take two apostrophes for a quoted name', () => {
+  expect(splitEmailList("o'neil@example.com, James' <bo@example.com>")).toEqual(
+    ["o'neil@example.com", 'bo@example.com'],
+  );
+});
+
 test('keeps an address that lacks its @, so that it is reported', () => {
   expect(splitEmailList('ana@example.com, bo.example.com')).toEqual([
     'ana@example.com',
@@ -41,10 +65,18 @@ test('keeps a line without an address whole, so that it is reported', () => {
   ]);
 });
 
+test('reports the mistyped address of a spreadsheet row', () => {
+  expect(splitEmailList('Bo Li\tbo.example.com')).toEqual(['bo.example.com']);
+});
+
 test('loses no address under any separator', () => {
+  // A bar separates columns, and leading punctuation is a quote or a bullet.
+  const emailAddress = fc
+    .emailAddress()
+    .filter(email => /^\w[^|]*$/.test(email));
   fc.assert(
     fc.property(
-      fc.uniqueArray(fc.emailAddress()),
+      fc.uniqueArray(emailAddress),
       fc.constantFrom('\n', '\r\n', ', ', ';', '\t', ' '),
       (emails, separator) => {
         expect(splitEmailList(emails.join(separator))).toEqual(emails);
