@@ -108,6 +108,16 @@ describe('branding', () => {
     expect(app.organization.primaryColor).toBe('#C62828');
   });
 
+  test('saving a colour keeps the name that another admin set meanwhile', async () => {
+    const app = await openForm(/^Branding/);
+    await typeText('Hex colour', '#C62828');
+    app.organization.name = 'Renamed';
+
+    await saveForm();
+
+    expect(app.organization.name).toBe('Renamed');
+  });
+
   test('the preview keeps the last complete colour', async () => {
     await openForm(/^Branding/);
 

@@ -11,8 +11,8 @@ interface ColorWheelProps {
 
 /**
  * The library also reports a colour on layout and whenever `color` changes,
- * rounded through HSV. Only reports made during a drag are passed on, so that
- * the wheel never alters a colour that was typed or saved.
+ * rounded through HSV, and completes those reports at once. Only the reports of
+ * a touch are passed on, so that the wheel never alters a typed or saved colour.
  */
 export function ColorWheel({
   color,
@@ -20,16 +20,19 @@ export function ColorWheel({
   onDraggingChange,
 }: ColorWheelProps): ReactElement {
   const [colorAtDragStart, setColorAtDragStart] = useState<string | null>(null);
-  const reportedColorRef = useRef(color);
+  const touchedColorRef = useRef<string | null>(null);
 
   function startDrag(): void {
     setColorAtDragStart(color);
     onDraggingChange(true);
-    // The touched colour is reported just before the drag starts.
-    onChange(reportedColorRef.current);
+    // A touch reports its colour before the drag starts, unless it missed the wheel.
+    if (touchedColorRef.current !== null) {
+      onChange(touchedColorRef.current);
+    }
   }
 
   function endDrag(): void {
+    touchedColorRef.current = null;
     setColorAtDragStart(null);
     onDraggingChange(false);
   }
@@ -39,7 +42,7 @@ export function ColorWheel({
       aria-hidden
       testID="color-wheel"
       onTouchCancel={endDrag}
-      className="h-[200px] touch-none">
+      className="h-[176px] touch-none">
       <ColorPicker
         row
         noSnap
@@ -49,7 +52,7 @@ export function ColorWheel({
         color={colorAtDragStart ?? color}
         onInteractionStart={startDrag}
         onColorChange={reportedColor => {
-          reportedColorRef.current = reportedColor;
+          touchedColorRef.current = reportedColor;
           if (colorAtDragStart !== null) {
             onChange(reportedColor);
           }
