@@ -32,9 +32,13 @@ scene('members', async ({capture, device, page, organization}) => {
   await capture('member-removal');
   await page.getByRole('button', {name: 'Cancel'}).click();
   await expect(page.getByRole('dialog', {name: /^Remove/})).toBeHidden();
+  await page.getByRole('radio', {name: /^Admin/}).click();
+  await capture('member-promotion');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+  await expect(page.getByRole('dialog', {name: /^Make/})).toBeHidden();
   await page.getByRole('button', {name: 'Close'}).click();
 
-  await page.getByRole('searchbox', {name: /name or email/}).fill('kai');
+  await page.getByRole('radio', {name: 'Not joined yet'}).click();
   await page.getByRole('button', {name: /Invited/}).click();
   await capture('member-invited');
   await page.getByRole('button', {name: 'Close'}).click();

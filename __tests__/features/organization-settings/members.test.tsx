@@ -1,6 +1,7 @@
 import {
   fireEvent,
   screen,
+  waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
 
@@ -31,7 +32,7 @@ async function openMembers(app: TestApp) {
   await pressButton(/^Members/);
 }
 
-async function selectRole(name: RegExp) {
+async function selectOption(name: RegExp | string) {
   await fireEvent.press(await screen.findByRole('radio', {name}));
 }
 
@@ -75,6 +76,26 @@ test('a search without a match leads back to everyone', async () => {
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
 });
 
+test('narrows the list to the people who have not joined', async () => {
+  const {app} = createApp();
+  addInvitation(app);
+  await openMembers(app);
+  await screen.findByText('Ana Ruiz');
+
+  await selectOption('Not joined yet');
+
+  await waitFor(() => expect(screen.queryByText('Ana Ruiz')).toBeNull());
+  expect(screen.getByText('bo@example.com')).toBeOnTheScreen();
+});
+
+test('says when everyone has joined', async () => {
+  await openMembers(createApp().app);
+
+  await selectOption('Not joined yet');
+
+  expect(await screen.findByText('Everyone has joined')).toBeOnTheScreen();
+});
+
 test('the end of the list requests the next page', async () => {
   const {app} = createApp();
   for (let index = 10; index < 70; index++) {
@@ -111,10 +132,40 @@ test('sets the role of a member', async () => {
   await openMembers(app);
   await pressButton(/Ana Ruiz/);
 
-  await selectRole(/^Contributor/);
+  await selectOption(/^Contributor/);
 
   await screen.findByText('Ana Ruiz now has the Contributor role');
   expect(getRole(app, courier.id)).toBe('contributor');
+});
+
+test('makes a member an admin only after a confirmation', async () => {
+  const {app, courier} = createApp();
+  await openMembers(app);
+  await pressButton(/Ana Ruiz/);
+  await selectOption(/^Admin/);
+  await screen.findByText('Make Ana Ruiz an admin?');
+  expect(getRole(app, courier.id)).toBe('courier');
+
+  await pressButton('Make admin');
+
+  await screen.findByText('Ana Ruiz now has the Admin role');
+  expect(getRole(app, courier.id)).toBe('admin');
+});
+
+test('an open invitation that is accepted can no longer be revoked', async () => {
+  const {app} = createApp();
+  addInvitation(app);
+  await openMembers(app);
+  await pressButton(/bo@example.com/);
+  await screen.findByRole('button', {name: 'Revoke invitation'});
+
+  app.database.memberships.push(app.api.organization.invitations.pop()!);
+  await app.device.setForeground(false);
+  await advanceTime(60_000);
+  await app.device.setForeground(true);
+
+  await screen.findByRole('button', {name: 'Remove member'});
+  expect(screen.queryByRole('button', {name: 'Revoke invitation'})).toBeNull();
 });
 
 test('removes a member only after a confirmation', async () => {
@@ -159,7 +210,7 @@ test('the last admin is told why the role must stay', async () => {
   await openMembers(createApp().app);
   await pressButton(/Sam Rivera \(you\)/);
 
-  await selectRole(/^Courier/);
+  await selectOption(/^Courier/);
   await pressButton('Give up admin role');
 
   expect(
@@ -173,7 +224,7 @@ test('an admin who gives up the role loses the admin screens', async () => {
   await openMembers(app);
   await pressButton(/Sam Rivera \(you\)/);
 
-  await selectRole(/^Courier/);
+  await selectOption(/^Courier/);
   await pressButton('Give up admin role');
   await advanceTime(1000);
 

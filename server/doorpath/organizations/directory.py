@@ -52,6 +52,8 @@ def get_member(organization: Organization, email: str) -> Member:
 
 def list_members(organization: Organization, query: MemberQuery) -> MemberPage:
     conditions = [User.email > query.cursor]
+    if query.status:
+        conditions.append(Membership.status == query.status)
     if query.q:
         email_matches = func.strpos(User.email, query.q.lower()) > 0
         name_matches = func.strpos(func.lower(User.display_name), func.lower(query.q)) > 0

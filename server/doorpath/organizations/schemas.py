@@ -82,6 +82,7 @@ class Member(ResponseModel):
 
 class MemberQuery(QueryModel):
     q: str = Field(default="", max_length=MAX_EMAIL_LENGTH, description="Part of a name or email.")
+    status: MembershipStatus | None = Field(default=None, description="`invited` or `active`.")
     cursor: str = Field(default="", max_length=MAX_EMAIL_LENGTH)
     limit: int = Field(default=50, ge=1, le=200)
 

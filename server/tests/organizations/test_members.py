@@ -40,6 +40,12 @@ def test_list_omits_removed_members_and_other_organizations(
     assert list_emails(admin_client) == [admin.user.email]
 
 
+def test_list_can_be_narrowed_to_open_invitations(organization, admin_client):
+    invitation = create_membership(organization, status=MembershipStatus.INVITED)
+
+    assert list_emails(admin_client, status="invited") == [invitation.user.email]
+
+
 @pytest.mark.parametrize("text", ["MARIA@", "laine", "_", "%"])
 def test_search_matches_part_of_an_email_or_name(organization, admin_client, text):
     user = create_user(email="maria@example.com", display_name="M_Laine 100%")

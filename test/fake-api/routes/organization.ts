@@ -103,7 +103,8 @@ export function addOrganizationRoutes({
     const matches = listMemberships(organization.id)
       .map(toMember)
       .filter(
-        ({email, displayName}) =>
+        ({email, displayName, status}) =>
+          status === (query.status ?? status) &&
           email > (query.cursor ?? '') &&
           `${email} ${displayName ?? ''}`.toLowerCase().includes(searchText),
       )

@@ -15,16 +15,17 @@ type Member = Schemas['Member'];
 
 const membersQueryKey = ['members'];
 
-/** Active and invited members whose name or email contains `searchText`. */
+/** Members whose name or email contains `searchText`; active and invited without `status`. */
 export function useMembers(
   searchText: string,
+  status?: Member['status'],
 ): UseInfiniteQueryResult<Member[]> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: [...membersQueryKey, searchText],
+    queryKey: [...membersQueryKey, searchText, status],
     queryFn: ({pageParam, signal}) =>
       api.get('/organization/members', {
-        query: {q: searchText, cursor: pageParam},
+        query: {q: searchText, status, cursor: pageParam},
         signal,
       }),
     initialPageParam: '',

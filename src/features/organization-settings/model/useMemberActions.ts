@@ -11,16 +11,17 @@ import type {Schemas} from '@/shared/api/types';
 import {useToast} from '@/shared/ui/Toast';
 
 type Role = Schemas['Role'];
+type Removal = 'remove' | 'revoke' | 'leave';
 
 /** The actions that ask first. Each names its group of strings. */
-type Confirmation = 'remove' | 'revoke' | 'leave' | 'demoteSelf';
+type Confirmation = Removal | 'promote' | 'demoteSelf';
 
 interface MemberActions {
   role: Role;
   selectRole: (role: Role) => void;
   resendInvitation: () => void;
   isResending: boolean;
-  removal: Exclude<Confirmation, 'demoteSelf'>;
+  removal: Removal;
   confirmation: Confirmation | null;
   setConfirmation: (confirmation: Confirmation | null) => void;
   confirm: () => void;
@@ -40,7 +41,7 @@ export function useMemberActions(
   const removal = useRemoveMember(member.userId);
   const resending = useResendInvitation(member.userId);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
-  const [ownNextRole, setOwnNextRole] = useState(member.role);
+  const [roleToConfirm, setRoleToConfirm] = useState(member.role);
   const [error, setError] = useState<Error | null>(null);
 
   const name = member.displayName ?? member.email;
@@ -57,6 +58,11 @@ export function useMemberActions(
     }, setError);
   }
 
+  function showConfirmation(nextConfirmation: Confirmation | null): void {
+    setError(null);
+    setConfirmation(nextConfirmation);
+  }
+
   function changeRole(role: Role): void {
     finishWith(
       roleChange.mutateAsync(role),
@@ -70,9 +76,9 @@ export function useMemberActions(
       if (role === member.role || roleChange.isPending) {
         return;
       }
-      if (isSelf) {
-        setOwnNextRole(role);
-        setConfirmation('demoteSelf');
+      if (isSelf || role === 'admin') {
+        setRoleToConfirm(role);
+        showConfirmation(isSelf ? 'demoteSelf' : 'promote');
       } else {
         changeRole(role);
       }
@@ -82,13 +88,10 @@ export function useMemberActions(
     isResending: resending.isPending,
     removal: removalKind,
     confirmation,
-    setConfirmation(nextConfirmation) {
-      setError(null);
-      setConfirmation(nextConfirmation);
-    },
+    setConfirmation: showConfirmation,
     confirm: () =>
-      confirmation === 'demoteSelf'
-        ? changeRole(ownNextRole)
+      confirmation === 'promote' || confirmation === 'demoteSelf'
+        ? changeRole(roleToConfirm)
         : finishWith(
             removal.mutateAsync(),
             t(`member.${removalKind}.done`, {name}),

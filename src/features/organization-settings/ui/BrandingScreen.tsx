@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Card} from '@/components/ui/Card';
+import {FormScrollView} from '@/shared/ui/FormScrollView';
 import {FormTextField} from '@/shared/ui/FormTextField';
 import {Screen} from '@/shared/ui/Screen';
-import {Section} from '@/shared/ui/Section';
 
 import {useBrandingForm} from '../model/useBrandingForm';
 import {BrandingPreview} from './BrandingPreview';
@@ -23,21 +23,15 @@ export function BrandingScreen(): ReactElement {
       title={t('branding.title')}
       layout="list"
       footer={<SaveFooter form={form} isDisabled={form.isUploadingLogo} />}>
-      <ScrollView
-        scrollEnabled={!isWheelDragging}
-        keyboardShouldPersistTaps="handled">
+      <FormScrollView scrollEnabled={!isWheelDragging}>
         <View className="gap-4 p-4">
-          <Section title={t('branding.preview')}>
-            <BrandingPreview branding={form.preview} />
-            <LogoRow
-              hasLogo={form.preview.logoPhotoId !== null}
-              isUploading={form.isUploadingLogo}
-              error={form.logoError}
-              onPick={form.pickLogo}
-              onRemove={form.removeLogo}
-            />
-          </Section>
+          <BrandingPreview branding={form.preview} />
           <Card className="gap-3">
+            <ColorWheel
+              color={form.preview.primaryColor}
+              onChange={form.setColor}
+              onDraggingChange={setIsWheelDragging}
+            />
             <FormTextField
               control={form.control}
               name="primaryColor"
@@ -45,12 +39,14 @@ export function BrandingScreen(): ReactElement {
               autoCapitalize="characters"
               autoCorrect={false}
             />
-            <ColorWheel
-              color={form.preview.primaryColor}
-              onChange={form.setColor}
-              onDraggingChange={setIsWheelDragging}
-            />
           </Card>
+          <LogoRow
+            hasLogo={form.preview.logoPhotoId !== null}
+            isUploading={form.isUploadingLogo}
+            error={form.logoError}
+            onPick={form.pickLogo}
+            onRemove={form.removeLogo}
+          />
           <FormTextField
             control={form.control}
             name="name"
@@ -58,7 +54,7 @@ export function BrandingScreen(): ReactElement {
             autoCapitalize="words"
           />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

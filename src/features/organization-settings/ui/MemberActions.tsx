@@ -61,9 +61,12 @@ export function MemberActions({
       <ConfirmSheet
         isOpen={confirmation !== null}
         onClose={() => actions.setConfirmation(null)}
-        title={t(`member.${question}.title`, {name: member.displayName})}
+        title={t(`member.${question}.title`, {
+          name: member.displayName ?? member.email,
+        })}
         message={t(`member.${question}.message`)}
         confirmLabel={t(`member.${question}.confirm`)}
+        isDestructive={question !== 'promote'}
         isLoading={actions.isConfirming}
         error={error}
         onConfirm={actions.confirm}

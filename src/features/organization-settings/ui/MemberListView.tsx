@@ -1,11 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {getErrorMessage} from '@/shared/api/ApiError';
-import type {Schemas} from '@/shared/api/types';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Notice} from '@/shared/ui/Notice';
@@ -14,17 +14,10 @@ import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 import type {MemberList} from '../model/useMemberList';
 import {MemberRow} from './MemberRow';
 
-interface MemberListViewProps {
-  list: MemberList;
-  onSelect: (member: Schemas['Member']) => void;
-}
-
-export function MemberListView({
-  list,
-  onSelect,
-}: MemberListViewProps): ReactElement {
+export function MemberListView({list}: {list: MemberList}): ReactElement {
   const {t} = useTranslation(['organizationSettings', 'common']);
   const {members, error} = list;
+  const emptyState = list.filter === 'invited' ? 'allJoined' : 'noMatch';
 
   if (!members && !error) {
     return <SkeletonRows rowCount={6} />;
@@ -38,12 +31,12 @@ export function MemberListView({
           <ErrorState error={error} onRetry={list.retry} />
         ) : (
           <EmptyState
-            icon={UserSearch}
-            title={t('members.noMatchTitle')}
-            message={t('members.noMatchMessage')}
+            icon={emptyState === 'allJoined' ? UserCheck : UserSearch}
+            title={t(`members.${emptyState}Title`)}
+            message={t(`members.${emptyState}Message`)}
             action={{
               label: t('members.showAll'),
-              onPress: () => list.setSearchText(''),
+              onPress: list.showEveryone,
             }}
           />
         )}
@@ -55,7 +48,7 @@ export function MemberListView({
       data={members}
       keyExtractor={member => member.userId}
       renderItem={({item}) => (
-        <MemberRow member={item} onPress={() => onSelect(item)} />
+        <MemberRow member={item} onPress={() => list.selectMember(item)} />
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
+import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {limits} from '@/shared/api/generated/limits';
-import type {Schemas} from '@/shared/api/types';
 import {Screen} from '@/shared/ui/Screen';
 import {SearchField} from '@/shared/ui/SearchField';
 import {Sheet} from '@/shared/ui/Sheet';
 
-import {useMemberList} from '../model/useMemberList';
+import {MEMBER_FILTERS, useMemberList} from '../model/useMemberList';
 import {MemberActions} from './MemberActions';
 import {MemberListView} from './MemberListView';
 
@@ -19,8 +19,8 @@ export function MembersScreen(): ReactElement {
   const {t} = useTranslation('organizationSettings');
   const navigation = useNavigation();
   const list = useMemberList();
-  const [selected, setSelected] = useState<Schemas['Member'] | null>(null);
-  const closeSheet = (): void => setSelected(null);
+  const {selectedMember} = list;
+  const closeSheet = (): void => list.selectMember(null);
 
   return (
     <Screen
@@ -33,7 +33,7 @@ export function MembersScreen(): ReactElement {
           onPress={() => navigation.navigate('InviteMembers')}
         />
       }>
-      <View className="p-4 pb-3">
+      <View className="gap-2 p-4 pb-3">
         <SearchField
           label={t('members.search')}
           autoCapitalize="none"
@@ -41,13 +41,26 @@ export function MembersScreen(): ReactElement {
           value={list.searchText}
           onChangeText={list.setSearchText}
         />
+        {list.filter && (
+          <SegmentedControl
+            label={t('members.filter')}
+            options={MEMBER_FILTERS.map(value => ({
+              value,
+              label: t(`members.filters.${value}`),
+            }))}
+            value={list.filter}
+            onChange={list.setFilter}
+          />
+        )}
       </View>
-      <MemberListView list={list} onSelect={setSelected} />
+      <MemberListView list={list} />
       <Sheet
-        isOpen={selected !== null}
+        isOpen={selectedMember !== null}
         onClose={closeSheet}
-        title={selected?.displayName ?? selected?.email ?? ''}>
-        {selected && <MemberActions member={selected} onDone={closeSheet} />}
+        title={selectedMember?.displayName ?? selectedMember?.email ?? ''}>
+        {selectedMember && (
+          <MemberActions member={selectedMember} onDone={closeSheet} />
+        )}
       </Sheet>
     </Screen>
   );
