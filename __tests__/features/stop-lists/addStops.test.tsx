@@ -91,7 +91,7 @@ test('leaving with pasted text asks first', async () => {
   await pressButton('Paste addresses');
   await typeText('Addresses, one per line', 'Mill Lane 1');
   await pressButton('Back');
-  expect(await screen.findByText('Discard these addresses?')).toBeOnTheScreen();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   await pressSheetButton('Discard');
   expect(screen.queryByLabelText('Addresses, one per line')).toBeNull();
 });

@@ -8,11 +8,11 @@ import {getErrorMessage} from '@/shared/api/ApiError';
 import {FormTextField} from '@/shared/ui/FormTextField';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
+import {UnsavedChangesGuard} from '@/shared/ui/UnsavedChangesGuard';
 
 import {useInvitationForm} from '../model/useInvitationForm';
 import {InvitationResults} from './InvitationResults';
 import {RolePicker} from './RolePicker';
-import {UnsavedChangesGuard} from './UnsavedChangesGuard';
 
 /** A long pasted list scrolls inside the field, so that the role stays in reach. */
 const FIELD_STYLE = {height: 148};

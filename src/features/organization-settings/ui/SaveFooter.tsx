@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/ui/Button';
 import {getErrorMessage} from '@/shared/api/ApiError';
 import {Notice} from '@/shared/ui/Notice';
+import {UnsavedChangesGuard} from '@/shared/ui/UnsavedChangesGuard';
 
 import type {SaveState} from '../model/useSaveOrganization';
-import {UnsavedChangesGuard} from './UnsavedChangesGuard';
 
 interface SaveFooterProps {
   form: {isDirty: boolean; save: () => void; saveState: SaveState};

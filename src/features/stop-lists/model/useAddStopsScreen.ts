@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -31,9 +27,7 @@ interface AddStopsScreenModel {
   startReview: () => void;
   endReview: () => void;
   addPastedStops: (inputs: StopInput[]) => void;
-  isConfirmingDiscard: boolean;
-  discard: () => void;
-  keep: () => void;
+  hasUnsavedLines: boolean;
   goBack: () => void;
 }
 
@@ -51,14 +45,8 @@ export function useAddStopsScreen(
   const [phase, setPhase] = useState<
     'editing' | 'empty' | 'reviewing' | 'added'
   >('editing');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const {lines, error} = parsePastedLines(pastedText, list?.stopCount ?? 0);
 
-  usePreventRemove(lines.length > 0 && phase !== 'added', ({data}) =>
-    setBlockedAction(data.action),
-  );
   useEffect(() => {
     if (phase === 'added') {
       navigation.goBack();
@@ -109,14 +97,7 @@ export function useAddStopsScreen(
         setPhase('added');
       }
     },
-    isConfirmingDiscard: blockedAction !== null,
-    discard() {
-      setBlockedAction(null);
-      if (blockedAction) {
-        navigation.dispatch(blockedAction);
-      }
-    },
-    keep: () => setBlockedAction(null),
+    hasUnsavedLines: lines.length > 0 && phase !== 'added',
     goBack: navigation.goBack,
   };
 }

@@ -8,8 +8,8 @@ import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {TextField} from '@/components/ui/TextField';
 import {MAX_STOP_COUNT} from '@/entities/stop-list/model/limits';
 import type {RootScreenProps} from '@/shared/navigation/routes';
-import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Screen} from '@/shared/ui/Screen';
+import {UnsavedChangesGuard} from '@/shared/ui/UnsavedChangesGuard';
 
 import {useAddStopsScreen, type AddMode} from '../model/useAddStopsScreen';
 import {PasteReview} from './PasteReview';
@@ -86,14 +86,7 @@ export function AddStopsScreen({
           )}
         </Screen>
       )}
-      <ConfirmSheet
-        isOpen={model.isConfirmingDiscard}
-        onClose={model.keep}
-        title={t('add.discardTitle')}
-        message={t('add.discardMessage')}
-        confirmLabel={t('add.discard')}
-        onConfirm={model.discard}
-      />
+      <UnsavedChangesGuard isActive={model.hasUnsavedLines} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {ConfirmSheet} from './ConfirmSheet';
 
 /** While `isActive`, leaving the screen needs a confirmation. */
 export function UnsavedChangesGuard({
@@ -14,7 +14,7 @@ export function UnsavedChangesGuard({
 }: {
   isActive: boolean;
 }): ReactElement {
-  const {t} = useTranslation('organizationSettings');
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const [action, setAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({data}) => setAction(data.action));
