@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createNewBuilding,
@@ -95,6 +95,28 @@ test('a stalled upload delays neither another submission nor a read', async () =
   expect(
     screen.getByRole('button', {name: /Mill Lane 12.*Waiting to send/}),
   ).toBeOnTheScreen();
+});
+
+test('two uploads run at a time, which leaves connections for reads', async () => {
+  const app = new TestApp({role: 'contributor'});
+  for (const houseNumber of ['1', '2', '3', '4']) {
+    const steps = [createStep({photoId: `photo-${houseNumber}`})];
+    storeQueuedSubmission(app, createNewBuilding(houseNumber, {steps}));
+  }
+  const completions: (() => void)[] = [];
+  app.api.intercept(
+    /post \/photos/,
+    (_, dispatch) =>
+      new Promise(resolve => completions.push(() => resolve(dispatch()))),
+  );
+
+  await app.start();
+  await advanceTime(100);
+  expect(app.api.findRequests(/post \/photos/)).toHaveLength(2);
+  await act(async () => completions[0]());
+  await advanceTime(100);
+
+  expect(app.api.findRequests(/post \/photos/)).toHaveLength(3);
 });
 
 test('a refused submission stays, with its reason and files, until it is discarded', async () => {

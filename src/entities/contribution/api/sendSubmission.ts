@@ -14,18 +14,16 @@ interface Transport {
   signal: AbortSignal;
 }
 
-async function uploadPhotos(
-  localPhotos: LocalPhoto[],
+async function uploadPhoto(
+  photo: LocalPhoto,
   {photos, signal}: Transport,
 ): Promise<void> {
-  for (const photo of localPhotos) {
-    try {
-      await photos.upload(photo, {signal});
-    } catch (error) {
-      // The server may have this photo. If not, it refuses the submission.
-      if (!(error instanceof LocalPhotoMissingError)) {
-        throw error;
-      }
+  try {
+    await photos.upload(photo, {signal});
+  } catch (error) {
+    // The server may have this photo. If not, it refuses the submission.
+    if (!(error instanceof LocalPhotoMissingError)) {
+      throw error;
     }
   }
 }
@@ -39,10 +37,12 @@ export async function sendSubmission(
   const postSubmission = (): Promise<Contribution> =>
     api.post('/contributions', {body: submission, signal});
 
-  await uploadPhotos(
-    localPhotos.filter(photo => !photos.isUploaded(photo)),
-    transport,
-  );
+  for (const photo of localPhotos) {
+    // The editor's own uploads can finish during this loop.
+    if (!photos.isUploaded(photo)) {
+      await uploadPhoto(photo, transport);
+    }
+  }
   try {
     return await postSubmission();
   } catch (error) {
@@ -51,6 +51,8 @@ export async function sendSubmission(
     }
   }
   // The server deletes photos that stay unreferenced for a week.
-  await uploadPhotos(localPhotos, transport);
+  for (const photo of localPhotos) {
+    await uploadPhoto(photo, transport);
+  }
   return postSubmission();
 }

@@ -11,6 +11,7 @@ import {
 } from '@/shared/storage/storedValue';
 
 import {LocalPhotoMissingError, type LocalPhoto} from './localPhoto';
+import {runUpload} from './runUpload';
 import {uploadImage, type UploadOptions} from './uploadImage';
 
 const STORAGE_VERSION = 1;
@@ -54,19 +55,20 @@ export function useLocalPhotos(): LocalPhotos {
         return photo;
       },
       getUri: photo => files.getUri(getPath(photo)),
-      async upload(photo, options) {
-        const uri = await files.getUri(getPath(photo));
-        if (uri === null) {
-          throw new LocalPhotoMissingError(photo);
-        }
-        await uploadImage(
-          api,
-          files,
-          {id: photo.id, purpose: 'photo', uri, mimeType: 'image/jpeg'},
-          options,
-        );
-        getUploadRecord(photo).tryWrite(true);
-      },
+      upload: (photo, options) =>
+        runUpload(api, async () => {
+          const uri = await files.getUri(getPath(photo));
+          if (uri === null) {
+            throw new LocalPhotoMissingError(photo);
+          }
+          await uploadImage(
+            api,
+            files,
+            {id: photo.id, purpose: 'photo', uri, mimeType: 'image/jpeg'},
+            options,
+          );
+          getUploadRecord(photo).tryWrite(true);
+        }),
       isUploaded: photo => getUploadRecord(photo).read() === true,
       async remove(photo) {
         getUploadRecord(photo).remove();
