@@ -1,4 +1,7 @@
+import type {Route} from '@playwright/test';
+
 import {EditorPage} from '../pages/EditorPage';
+import {openDrawerItem} from '../support/contributions';
 import {pressButton} from '../support/courier';
 import {expect, scene} from '../support/scene';
 
@@ -36,6 +39,11 @@ scene('a new building', async ({capture, device, page, organization}) => {
   await pressButton(page, 'Keep draft');
   await pressButton(page, 'Clear');
   await capture('drafts');
+
+  await pressButton(page, 'Back');
+  await openDrawerItem(page, 'My contributions');
+  await expect(page.getByText('Draft', {exact: true})).toBeVisible();
+  await capture('drafts-in-my-contributions');
 });
 
 scene('an edit', async ({capture, device, page, organization}) => {
@@ -117,3 +125,27 @@ scene('a correction', async ({capture, device, page, organization}) => {
   await expect(page.getByText('What to correct')).toBeVisible();
   await capture('correction');
 });
+
+scene(
+  'loading a building',
+  async ({capture, consoleMonitor, device, page, organization}) => {
+    consoleMonitor.allow(/Failed to load/);
+    const buildingId = organization.buildingIds['Linden Street 12'];
+    await device.launch(organization.contributor, {
+      settings: {isMapAvailable: false},
+    });
+    const heldRoute = new Promise<Route>(resolve => {
+      page.route(`**/api/buildings/${buildingId}`, resolve);
+    });
+    await new EditorPage(device).open('Linden Street 12');
+    const route = await heldRoute;
+    await capture('loading');
+
+    await route.fulfill({
+      status: 503,
+      json: {error: 'Try again in a moment.', code: 'service_unavailable'},
+    });
+    await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+    await capture('error');
+  },
+);

@@ -182,6 +182,34 @@ scene('data request', async ({capture, device, organization, page}) => {
   await pressButton(page, 'Request data');
   await expect(page.getByText('Requested', {exact: true})).toBeVisible();
   await capture('request-sent');
+
+  const {api} = organization.admin;
+  const {data} = await organization.courier.api.get('/contributions');
+  await api.post(`/contributions/${data.contributions[0].id}/reject`, {
+    note: 'This house is being demolished.',
+  });
+  await expect(page.getByText('Your request was declined')).toBeVisible();
+  await page
+    .getByRole('button', {name: 'Request data'})
+    .scrollIntoViewIfNeeded();
+  await capture('request-rejected');
+});
+
+scene('dismissing a request', async ({capture, device, organization, page}) => {
+  await device.launch(organization.admin, {settings});
+  await openDrawerItem(page, 'My contributions');
+  await page.getByRole('radio', {name: 'Requested'}).click();
+  await expect(page.getByText('Birch Lane 7')).toBeVisible();
+  await capture('requested-admin');
+
+  await pressButton(page, /^Dismiss Birch Lane 7/);
+  await capture('dismiss');
+
+  await page
+    .getByRole('textbox', {name: 'Note for the couriers'})
+    .fill('Demolished.');
+  await pressButton(page, 'Dismiss with note');
+  await expect(page.getByText('No open requests')).toBeVisible();
 });
 
 scene('problem report', async ({capture, device, organization, page}) => {
