@@ -10,7 +10,7 @@ const MISSING_SPACE =
 /** A form field that holds a unit: "Apt: 4", "Apt/Suite: 4". */
 const UNIT_FIELD = /\b(apt|apartment|flat|suite|unit)(?:\/[a-z]+){0,2}: ?/gi;
 /** A line that lists several items: "1) … 2) …". */
-const INLINE_LIST = /^1\) .*$/gm;
+const INLINE_LIST = /^1\) [^(\n]*$/gm;
 const ITEM_NUMBER = /(?:^| )\d{1,2}\) /g;
 
 /** Repairs the spacing and line breaks of messages, forms and recognized text. */

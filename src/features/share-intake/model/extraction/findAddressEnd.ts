@@ -2,8 +2,10 @@ import {CALENDAR_WORDS, NUMBER_LABELS, PERSON_TITLES} from './proseVocabulary';
 import {UNIT_WORDS} from './streetVocabulary';
 import {
   getAdjacent,
+  isClauseEnd,
   isFloorStart,
   isInSet,
+  isLineEnd,
   isNameWord,
   isPhoneNumberStart,
   isPostcodeStart,
@@ -54,14 +56,6 @@ function findTailEnd(
   return end;
 }
 
-export function isLineEnd(tokens: Token[], index: number): boolean {
-  return index === tokens.length || tokens[index]?.separator === 'line';
-}
-
-function isClauseEnd(tokens: Token[], index: number): boolean {
-  return isLineEnd(tokens, index) || tokens[index]?.separator === 'break';
-}
-
 export function hasPostcode(
   tokens: Token[],
   start: number,
@@ -97,7 +91,7 @@ function classifyLine(
   const hasFloor = line.some((_, offset) =>
     isFloorStart(tokens, start + offset),
   );
-  if (isUnitStart(tokens, start) || hasFloor) {
+  if (isUnitStart(tokens, start) || (hasFloor && isLineEnd(tokens, end))) {
     return 'unit';
   }
   const firstDigitOffset = line.findIndex(token => token.kind !== 'word');

@@ -1,12 +1,7 @@
-import {
-  findAddressEnd,
-  hasPostcode,
-  isLineEnd,
-  isUnitStart,
-} from './findAddressEnd';
+import {findAddressEnd, hasPostcode, isUnitStart} from './findAddressEnd';
 import {matchStreet} from './matchStreet';
 import {joinTokens, tokenize} from './tokenize';
-import {isProperNameWord} from './tokenRules';
+import {isLineEnd, isProperNameWord} from './tokenRules';
 import type {StreetMatch, Token} from './types';
 
 const MAX_BUILDING_NAME_LENGTH = 4;

@@ -4,9 +4,11 @@ import {matchNumberLast} from './matchNumberLast';
 import {ADDRESS_LABELS} from './proseVocabulary';
 import {UNIT_WORDS} from './streetVocabulary';
 import {
+  isClauseEnd,
   isFloorStart,
   isInSet,
   isLabelled,
+  isPostcodeStart,
   isShortNumber,
   MAX_NAME_LENGTH,
 } from './tokenRules';
@@ -17,10 +19,15 @@ const EVIDENCE_ORDER: Evidence[] = ['streetWord', 'ambiguousWord', 'nameOnly'];
 
 /** Whether the clause has a short number after `index`: "Delivery 3 Oak Road 14". */
 function hasLaterHouseNumber(tokens: Token[], index: number): boolean {
-  const next = tokens
-    .slice(index + 1, index + 1 + MAX_NAME_LENGTH)
-    .find(token => token.separator !== 'space' || token.kind !== 'word');
-  return next?.separator === 'space' && isShortNumber(next);
+  for (let next = index + 1; next <= index + MAX_NAME_LENGTH; next++) {
+    if (isClauseEnd(tokens, next) || isPostcodeStart(tokens, next)) {
+      return false;
+    }
+    if (isShortNumber(tokens[next]) && !isLabelled(tokens, next)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** "Delivery 14 Oak Road", "Unit 4/22 Oak Road": a house number despite its label. */
@@ -45,11 +52,11 @@ export function matchStreet(
   index: number,
 ): StreetMatch | null {
   const token = tokens[index];
+  if (token?.kind === 'word') {
+    return matchNamedHouse(tokens, index);
+  }
   if (!token || isFloorStart(tokens, index)) {
     return null;
-  }
-  if (token.kind === 'word') {
-    return matchNamedHouse(tokens, index);
   }
   if (isLabelled(tokens, index)) {
     return matchLabelledNumber(tokens, index);

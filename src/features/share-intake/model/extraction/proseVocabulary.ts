@@ -58,7 +58,7 @@ export const PROSE_WORDS = createWordSet(
    leave call ring knock use go get meet see deliver delivered delivering delivery
    pickup pick drop dropoff drop-off ship shipped shipping send sent arrive arrives
    arriving eta address destination customer recipient order tracking parcel
-   package phone attn code note notes total stop asap pls onto signature`,
+   package phone attn code note notes total stop asap pls onto`,
   `an bei bis für mit nach und oder um ist sind wird wurde ihr ihre dein deine noch
    bitte heute morgen danke lieferung liefern adresse empfänger bestellung telefon
    zustellung abholung stopp kunde klingel klingeln

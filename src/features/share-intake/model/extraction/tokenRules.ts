@@ -37,6 +37,14 @@ export function getPreceding(
   return getAdjacent(tokens, index) && tokens[index - 1];
 }
 
+export function isLineEnd(tokens: Token[], index: number): boolean {
+  return index === tokens.length || tokens[index]?.separator === 'line';
+}
+
+export function isClauseEnd(tokens: Token[], index: number): boolean {
+  return isLineEnd(tokens, index) || tokens[index]?.separator === 'break';
+}
+
 export function isInSet(
   token: Token | undefined,
   words: ReadonlySet<string>,
@@ -103,6 +111,7 @@ export function isLabelled(tokens: Token[], index: number): boolean {
   const label = getPreceding(tokens, index);
   return (
     !isRegionCode(label) &&
+    !isFloorStart(tokens, index - 2) &&
     (isInSet(label, NUMBER_LABELS) || isInSet(label, UNIT_WORDS))
   );
 }
@@ -112,8 +121,8 @@ export function isFloorStart(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   return (
     token !== undefined &&
-    (isOrdinal(token) || DOTTED_ORDINAL.test(token.text)) &&
-    isInSet(getAdjacent(tokens, index + 1), FLOOR_WORDS)
+    isInSet(getAdjacent(tokens, index + 1), FLOOR_WORDS) &&
+    (isOrdinal(token) || DOTTED_ORDINAL.test(token.text))
   );
 }
 
