@@ -22,6 +22,19 @@ async function requestCode(email) {
   await pressButton('Send code');
 }
 
+test('a user without a membership can delete the account', async () => {
+  const app = await startSignedOut();
+  await signInByEmail(app, 'new@example.com');
+  await pressButton('Delete account');
+
+  await pressButton('Delete my account');
+
+  await screen.findByRole('button', {name: 'Send code'});
+  expect(app.database.users.map(user => user.email)).not.toContain(
+    'new@example.com',
+  );
+});
+
 test('acceptance 1: a user without a membership is told to ask for access', async () => {
   const app = await startSignedOut();
 

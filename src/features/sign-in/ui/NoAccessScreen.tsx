@@ -1,10 +1,11 @@
 import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {useAccountQuery} from '@/entities/session/api/useAccountQuery';
+import {DeleteAccountSheet} from '@/entities/session/ui/DeleteAccountSheet';
 import {getErrorMessage} from '@/shared/api/ApiError';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {useToast} from '@/shared/ui/Toast';
@@ -13,9 +14,10 @@ import {EntryLayout} from './EntryLayout';
 import {SignOutButton} from './SignOutButton';
 
 export function NoAccessScreen(): ReactElement {
-  const {t} = useTranslation('signIn');
+  const {t} = useTranslation(['signIn', 'settings']);
   const {showToast} = useToast();
   const {data: account, isFetching, refetch} = useAccountQuery();
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
 
   async function checkAgain(): Promise<void> {
     const {data, error} = await refetch();
@@ -41,7 +43,16 @@ export function NoAccessScreen(): ReactElement {
           onPress={checkAgain}
         />
         <SignOutButton />
+        <Button
+          variant="plain"
+          label={t('settings:account.delete')}
+          onPress={() => setIsDeletionOpen(true)}
+        />
       </View>
+      <DeleteAccountSheet
+        isOpen={isDeletionOpen}
+        onClose={() => setIsDeletionOpen(false)}
+      />
     </EntryLayout>
   );
 }
