@@ -57,3 +57,11 @@ describe.each(['light', 'dark'])('the %s theme', scheme => {
     },
   );
 });
+
+test('brand text in the dark theme is bright and keeps its saturation', () => {
+  const {colors} = createTheme('dark', '#0B6E6E');
+  const text = colord(colors['brand-text']);
+
+  expect(text.contrast(colors['brand-soft'])).toBeGreaterThanOrEqual(7);
+  expect(text.toHsl().s).toBeGreaterThan(75);
+});

@@ -12,8 +12,10 @@ export const LOGO_PATH_COLOR = '#FFC857';
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const TEXT_CONTRAST = 4.5;
+/** At 4.5:1, coloured text on a dark surface looks disabled. */
+const DARK_BRAND_TEXT_CONTRAST = 7;
 const BORDER_CONTRAST = 1.5;
-const MIX_STEP = 0.02;
+const LIGHTNESS_STEP = 0.01;
 
 export type ColorScheme = keyof typeof palettes;
 
@@ -46,28 +48,30 @@ export function getTextColor(fill: string): string {
   return colord(WHITE).contrast(fill) >= TEXT_CONTRAST ? WHITE : BLACK;
 }
 
-/** Mixes the least `target` into `color` that reaches `contrast` on all `surfaces`. */
+/** Changes the lightness of `color`, not its saturation, until it has `contrast` on all `surfaces`. */
 function raiseContrast(
   color: string,
-  target: string,
+  scheme: ColorScheme,
   surfaces: string[],
   contrast: number,
 ): string {
-  for (let ratio = 0; ratio < 1; ratio += MIX_STEP) {
-    const candidate = mixColors(color, target, ratio);
+  const direction = scheme === 'dark' ? 1 : -1;
+  for (let amount = 0; amount < 1; amount += LIGHTNESS_STEP) {
+    const candidate = colord(color)
+      .lighten(direction * amount)
+      .toHex();
     if (
       surfaces.every(surface => colord(candidate).contrast(surface) >= contrast)
     ) {
       return candidate;
     }
   }
-  return target;
+  return scheme === 'dark' ? WHITE : BLACK;
 }
 
 export function createTheme(scheme: ColorScheme, brand: string): Theme {
   const palette = palettes[scheme];
   const isDark = scheme === 'dark';
-  const foreground = isDark ? WHITE : BLACK;
   const brandSoft = mixColors(palette.card, brand, isDark ? 0.12 : 0.09);
   const surfaces = [palette.background, palette.inset, palette.card, brandSoft];
   const header = isDark ? mixColors(brand, BLACK, 0.2) : brand;
@@ -84,10 +88,15 @@ export function createTheme(scheme: ColorScheme, brand: string): Theme {
       'on-brand': getTextColor(brand),
       'on-header': onHeader,
       'brand-soft': brandSoft,
-      'brand-text': raiseContrast(brand, foreground, surfaces, TEXT_CONTRAST),
+      'brand-text': raiseContrast(
+        brand,
+        scheme,
+        surfaces,
+        isDark ? DARK_BRAND_TEXT_CONTRAST : TEXT_CONTRAST,
+      ),
       'brand-border': raiseContrast(
         brand,
-        foreground,
+        scheme,
         [palette.card],
         BORDER_CONTRAST,
       ),
