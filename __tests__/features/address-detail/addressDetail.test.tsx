@@ -203,3 +203,18 @@ test('a path with an elevator marker is not said to have only stairs', async () 
   await screen.findByLabelText('Floor: 3');
   expect(screen.queryByText('Stairs, no elevator')).toBeNull();
 });
+
+test('an unlock downloads each photo once', async () => {
+  const {app} = await startWithBuilding();
+  app.api.intercept(/photos/, async (_, dispatch) => {
+    await new Promise(resolve => setTimeout(resolve, 500));
+    return dispatch();
+  });
+  await openAddress('Mill Lane 12 apt 3', /Mill Lane 12/);
+
+  await pressButton('Unlock directions');
+  await screen.findByRole('button', {name: 'Start guidance'});
+  await advanceTime(1000);
+
+  expect(app.api.findRequests(/photos/)).toHaveLength(3);
+});

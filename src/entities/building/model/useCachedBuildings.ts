@@ -6,7 +6,27 @@ import {photoQueryKey} from '@/entities/photo/api/usePhotoUri';
 import {useMember} from '@/entities/session/model/useSession';
 
 import {buildingKeys} from '../api/buildingKeys';
-import {useBuildingCache} from './buildingCache';
+import {
+  useBuildingCache,
+  type BuildingCache,
+  type CacheEntry,
+} from './buildingCache';
+
+function isOffline(
+  cache: BuildingCache,
+  entry: CacheEntry | undefined,
+): boolean {
+  return entry !== undefined && entry.hasAllPhotos && cache.isReadable(entry);
+}
+
+/** Re-renders only when the answer for `buildingId` changes. */
+export function useIsBuildingOffline(buildingId: string | null): boolean {
+  const cache = useBuildingCache();
+  return useStore(
+    cache.entries,
+    entries => buildingId !== null && isOffline(cache, entries[buildingId]),
+  );
+}
 
 /** Ids of the buildings whose steps and photos all work without a connection. */
 export function useOfflineBuildingIds(): Set<string> {
@@ -16,7 +36,7 @@ export function useOfflineBuildingIds(): Set<string> {
     () =>
       new Set(
         Object.values(entries)
-          .filter(entry => entry.hasAllPhotos && cache.isReadable(entry))
+          .filter(entry => isOffline(cache, entry))
           .map(entry => entry.id),
       ),
     [cache, entries],

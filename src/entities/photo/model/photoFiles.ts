@@ -73,9 +73,15 @@ export function createPhotoFiles(
   return {
     load(photoId, size) {
       const path = getPath(photoId, size);
-      const load =
-        pendingLoads.get(path) ??
-        findOrDownload(photoId, size).finally(() => pendingLoads.delete(path));
+      // The full photo serves as a thumbnail too.
+      const pendingLoad =
+        pendingLoads.get(getPath(photoId, 'full')) ?? pendingLoads.get(path);
+      if (pendingLoad) {
+        return pendingLoad;
+      }
+      const load = findOrDownload(photoId, size).finally(() =>
+        pendingLoads.delete(path),
+      );
       pendingLoads.set(path, load);
       return load;
     },

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import {Badge} from '@/components/ui/Badge';
 import {Icon} from '@/components/ui/Icon';
-import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
+import {useIsBuildingOffline} from '@/entities/building/model/useCachedBuildings';
 import {AvailabilityBadge} from '@/entities/building/ui/AvailabilityBadge';
 import {useIsOnline} from '@/shared/lib/useIsOnline';
 
@@ -14,7 +14,7 @@ import type {Stop} from '../model/types';
 
 export function StopAvailability({stop}: {stop: Stop}): ReactElement {
   const {t} = useTranslation('stopLists');
-  const isSaved = useOfflineBuildingIds().has(stop.directionsBuildingId ?? '');
+  const isSaved = useIsBuildingOffline(stop.directionsBuildingId);
   const isOnline = useIsOnline();
 
   if (isSaved) {
