@@ -70,6 +70,8 @@ export function Header({
           <Text
             role="heading"
             numberOfLines={1}
+            // An address keeps its house number and unit.
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             className="text-lg font-bold text-on-header">
             {title}
