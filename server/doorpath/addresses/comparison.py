@@ -77,7 +77,11 @@ def _check_street_start(reading: Reading, names_city: bool) -> Boundary:
     if previous.word.folded in LEGAL_FORMS or names_city:
         return Boundary.CLEAR
     is_hyphenated = reading.street[0].separator == "-"
-    return Boundary.INSIDE_NAME if is_hyphenated or previous.word.is_generic else Boundary.UNCLEAR
+    # As for the record "2e Hugostraat 5" and the text "1e Hugostraat 5".
+    first, second, *_ = reading.leading + reading.street
+    is_ordinal = len(reading.leading) <= 2 and first.is_number and not second.separator
+    is_inside_name = is_hyphenated or is_ordinal or previous.word.is_generic
+    return Boundary.INSIDE_NAME if is_inside_name else Boundary.UNCLEAR
 
 
 def _starts_locality(tokens: list[Token]) -> bool:

@@ -22,6 +22,8 @@ _POSTCODE_PATTERN = re.compile(
     )\b""",
     re.IGNORECASE | re.VERBOSE,
 )
+_DISTRICT_PATTERN = re.compile(r"\b[a-z]{1,2}\d[a-z\d]?$", re.IGNORECASE)
+_BRITISH_POSTCODE_KEY_PATTERN = re.compile(r"(([a-z]{1,2}\d{1,2})[a-z]?)\d[a-z]{2}")
 _COUNTRY_WORDS = frozenset({"usa"})
 
 
@@ -44,6 +46,8 @@ class TypedLocality(NamedTuple):
     """City keys for each run of words around the address."""
     has_leading_city: bool = False
     """True when the words before the address are a city in which records exist."""
+    district_key: str = ""
+    """The first half of a British postcode, when only that is typed."""
 
     @property
     def postcode_key(self) -> str:
@@ -55,6 +59,11 @@ EMPTY_LOCALITY = TypedLocality(None, [], frozenset())
 
 def find_postcode(text: str, tokens: list[Token]) -> re.Match[str] | None:
     return _POSTCODE_PATTERN.search(text, tokens[0].start, tokens[-1].end) if tokens else None
+
+
+def _find_district_key(text: str, tokens: list[Token]) -> str:
+    match = _DISTRICT_PATTERN.search(text, tokens[0].start, tokens[-1].end) if tokens else None
+    return match[0].lower() if match else ""
 
 
 def _list_phrases(tokens: list[Token]) -> set[str]:
@@ -104,20 +113,21 @@ def read_locality(
         # Next to a trailing city, leading words such as "Berlin Bakery" are a company.
         phrases=frozenset(_list_phrases(trailing) | (set() if has_city else leading_phrases)),
         has_leading_city=not has_city and not known_cities.isdisjoint(leading_phrases),
+        district_key="" if postcode else _find_district_key(parsed.text, reading.trailing),
     )
 
 
 def is_city_named(locality: TypedLocality, city_key: str) -> bool:
-    """Return whether a phrase is `city_key`, or a whole segment is a short form of it."""
+    """Return whether a segment is `city_key`, a short form of it, or it and a region."""
     compact_key = city_key.replace(" ", "")
-    return any(
-        phrase.replace(" ", "") == compact_key
-        or (
-            is_same_city(phrase, city_key)
-            and not any(other.startswith(f"{phrase} ") for other in locality.phrases)
-        )
-        for phrase in locality.phrases
-    )
+    for phrase in locality.phrases:
+        extensions = [other for other in locality.phrases if other.startswith(f"{phrase} ")]
+        if phrase.replace(" ", "") == compact_key:
+            if all(is_same_city(phrase, extension) for extension in extensions):
+                return True
+        elif not extensions and is_same_city(phrase, city_key):
+            return True
+    return False
 
 
 def _is_city_similar(locality: TypedLocality, city_key: str) -> bool:
@@ -128,11 +138,21 @@ def _is_city_similar(locality: TypedLocality, city_key: str) -> bool:
     )
 
 
+def _is_postcode_named(locality: TypedLocality, postcode_key: str) -> bool | None:
+    """Return None when the text and the record have no postcodes to compare."""
+    if locality.postcode and postcode_key:
+        # A spreadsheet drops leading zeros when it saves a CSV file.
+        is_unpadded = locality.postcode_key.lstrip("0") == postcode_key.lstrip("0")
+        return is_unpadded or is_same_postcode(locality.postcode_key, postcode_key)
+    if locality.district_key and (match := _BRITISH_POSTCODE_KEY_PATTERN.fullmatch(postcode_key)):
+        return locality.district_key in match.groups()
+    return None
+
+
 def compare_locality(locality: TypedLocality, postcode_key: str, city_key: str) -> LocalityFit:
     fits = set()
-    if locality.postcode and postcode_key:
-        is_same = is_same_postcode(locality.postcode_key, postcode_key)
-        fits.add(LocalityFit.CONFIRMED if is_same else LocalityFit.DIFFERENT)
+    if (is_named := _is_postcode_named(locality, postcode_key)) is not None:
+        fits.add(LocalityFit.CONFIRMED if is_named else LocalityFit.DIFFERENT)
     if city_key and is_city_named(locality, city_key):
         fits.add(LocalityFit.CONFIRMED)
     elif city_key and locality.city_tokens:

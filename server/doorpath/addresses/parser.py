@@ -24,6 +24,7 @@ from doorpath.addresses.normalization import (
     split_compound,
     tokenize_text,
 )
+from doorpath.addresses.remarks import remove_remarks
 from doorpath.addresses.units import extract_unit
 from doorpath.addresses.vocabulary import DIRECTIONS, NUMBER_MARKERS, UNABBREVIATED_ENDINGS
 
@@ -71,7 +72,7 @@ class Reading:
 @dataclass(slots=True)
 class ParsedAddress:
     text: str
-    """The cleaned text without its unit. Token offsets refer to it."""
+    """The cleaned text without its unit and remarks. Token offsets refer to it."""
     tokens: list[Token]
     unit: str | None
     readings: list[Reading]
@@ -196,8 +197,8 @@ def _list_numberless_layouts(tokens: list[Token]) -> Iterator[Layout]:
 
 
 def parse_address(text: str, country: str | None = None) -> ParsedAddress:
-    """Parse one address. `country` only decides how a house number such as "12/3" is read."""
-    address_text, unit = extract_unit(clean_text(text))
+    """Parse one address. `country` decides how "12/3" is read, and whose name is a remark."""
+    address_text, unit = extract_unit(remove_remarks(clean_text(text), country))
     tokens = tokenize_text(address_text)[:MAX_TOKENS]
     layouts = list(_list_layouts(address_text, tokens, country))
     if not any(layout.plausibility > 0 for layout in layouts):

@@ -17,6 +17,14 @@ class TypedParts(NamedTuple):
     unit: str | None = None
 
 
+def _is_route_number(street: list[Token], index: int) -> bool:
+    """Tell the number in "County Road 4" from the unit in "Church St 4B"."""
+    has_letter = index + 1 < len(street) and street[index + 1].separator == ""
+    is_highway = street[index - 1].word.canonical in ("hwy", "rte")
+    is_short_number = street[index].is_number and len(street[index].word.folded) <= 3
+    return is_short_number and (is_highway or not has_letter)
+
+
 def _find_street_end(street: list[Token]) -> int:
     """Return where the locality starts in "Main St New York" or "Rue Haute 75005 Paris"."""
     has_name = False
@@ -28,7 +36,7 @@ def _find_street_end(street: list[Token]) -> int:
             while end < len(street) and (
                 street[end].word.is_street_type
                 or street[end].word.canonical in DIRECTIONS
-                or (street[end].is_number and len(street[end].word.folded) <= 3)
+                or _is_route_number(street, end)
             ):
                 end += 1
             return end

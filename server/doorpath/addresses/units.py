@@ -3,7 +3,12 @@
 import re
 from collections.abc import Iterable
 
-from doorpath.addresses.vocabulary import FLOOR_KEYWORDS, TRAILING_UNIT_KEYWORDS, UNIT_KEYWORDS
+from doorpath.addresses.vocabulary import (
+    FLOOR_KEYWORDS,
+    FLOOR_SIDES,
+    TRAILING_UNIT_KEYWORDS,
+    UNIT_KEYWORDS,
+)
 
 
 def _join_alternatives(words: Iterable[str]) -> str:
@@ -14,13 +19,15 @@ _LETTER = r"[^\W\d_]"
 _DESIGNATOR = rf"(?:{_LETTER}{{0,2}}-?\d{{1,5}}{_LETTER}?(?:[-/]\w{{1,4}})?|{_LETTER})(?![\w'’])"
 _KEYWORDS = _join_alternatives(UNIT_KEYWORDS | TRAILING_UNIT_KEYWORDS)
 _FLOORS = _join_alternatives(FLOOR_KEYWORDS)
+_SIDE = rf"(?: (?:{_join_alternatives(FLOOR_SIDES)})\b\.?)?"
 _UNIT_PATTERN = re.compile(
     rf"(?:\b(?P<keyword>{_KEYWORDS})(?!{_LETTER})[.:]? ?(?:(?:#|no\.|nr\.?) ?)?|# ?)"
     rf"(?P<unit>{_DESIGNATOR})"
-    rf"|\b\d{{1,2}}(?:\. ?|(?:st|nd|rd|th|er|e|ème|°) |(?<=, \d) )(?:{_FLOORS})\b\.?"
+    rf"|\b\d{{1,2}}(?:\. ?|(?:st|nd|rd|th|er|e|ème|°) |(?<=, \d) )(?:{_FLOORS})\b\.?{_SIDE}"
+    rf"|(?<=, )(?:\d{{1,2}}|st)\. ?(?:th|tv|mf)\b\.?"  # Danish floor and side
     rf"|\b(?P<floor>{_FLOORS})\.? ?-?\d{{1,2}}(?:-\d{{1,2}})?\b"
     rf"|\b(?:ground floor|erdgeschoss|hinterhaus|vorderhaus|rdc)\b"
-    rf"|\b\d{{1,2}}\.?°(?: ?(?P<door>{_DESIGNATOR})(?=,|$))?",
+    rf"|\b\d{{1,2}}\.?°(?: ?(?P<door>{_DESIGNATOR})(?=,|$))?{_SIDE}",
     re.IGNORECASE,
 )
 _NUMBER_PATTERN = re.compile(r"\d")

@@ -113,6 +113,45 @@ FLOOR_KEYWORDS = _parse_words(
     "floor floors fl level og stock etage étage krs kerros piso piano piętro verdieping этаж эт"
 )
 
+# Words that give the side of a floor, as in "3. OG links".
+FLOOR_SIDES = _parse_words("left right links rechts mitte gauche droite izq izda dcha esq dto")
+
+POST_BOX_NAMES = _parse_words("pobox box postfach postbus postboks bp apartado")
+
+# Words that turn a city's name into another city's, as in "Miami Beach".
+OTHER_CITY_WORDS = _parse_words(
+    "city beach heights hills park springs falls lake lakes gardens grove shores township "
+    "junction village valley ridge point center centre"
+)
+
+# Names with one of those words that still mean the same city.
+LONG_CITY_NAMES = ("New York City", "Mexico City", "Quebec City")
+
+COUNTRY_NAMES = {
+    "AT": ("austria", "österreich"),
+    "AU": ("australia",),
+    "BE": ("belgium", "belgië", "belgique"),
+    "CA": ("canada",),
+    "CH": ("switzerland", "schweiz", "suisse", "svizzera"),
+    "CZ": ("czechia", "czech republic", "česko"),
+    "DE": ("germany", "deutschland"),
+    "DK": ("denmark", "danmark"),
+    "ES": ("spain", "españa"),
+    "FI": ("finland", "suomi"),
+    "FR": ("france",),
+    "GB": ("united kingdom", "great britain", "england", "scotland", "wales"),
+    "IE": ("ireland",),
+    "IT": ("italy", "italia"),
+    "NL": ("netherlands", "the netherlands", "nederland"),
+    "NO": ("norway", "norge"),
+    "NZ": ("new zealand",),
+    "PL": ("poland", "polska"),
+    "PT": ("portugal",),
+    "RU": ("russia", "россия"),
+    "SE": ("sweden", "sverige"),
+    "US": ("united states", "united states of america"),
+}
+
 # Countries that write the house number before the street.
 NUMBER_FIRST_COUNTRIES = _parse_words(
     "AE AU BD BS BW BZ CA DZ FJ FR GB GF GG GH GP GY HK IE IL IM IN JE JM KE KH LK LU MA MC MQ "

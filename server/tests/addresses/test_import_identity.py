@@ -116,6 +116,14 @@ def test_an_id_that_an_unrelated_file_reuses_overwrites_nothing(import_rows, lis
     assert list_labels() == ["Lindenhof 5, 00100 Aubach", "Lindenhof 7, 00100 Aubach"]
 
 
+def test_an_id_that_another_town_reuses_moves_nothing(import_rows, list_buildings):
+    import_rows("1,Lindenhof,5,,,,60.17,24.94\n")
+
+    import_rows("1,Lindenhof,5,,,,61.5,23.76\n")
+
+    assert [building.lat for building in list_buildings()] == [60.17, 61.5]
+
+
 def test_a_second_address_of_one_parcel_id_is_a_new_building(import_rows, list_buildings):
     import_rows(LINDENHOF)
 

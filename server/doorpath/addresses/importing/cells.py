@@ -11,11 +11,15 @@ from doorpath.addresses.normalization import (
     clean_text,
     normalize_house_number,
     normalize_street,
+    split_words,
 )
 from doorpath.addresses.units import extract_unit
 
 MAX_LENGTHS = {
     "street": 200,
+    "prefix": 30,
+    "type": 30,
+    "direction": 30,
     "number": 60,
     "suffix": 20,
     "address": 300,
@@ -35,12 +39,14 @@ POSTCODE_LENGTHS = (
 
 _MISSING_VALUES = frozenset({"", "-", "n/a", "#n/a", "null", "none", "nan", "\\n"})
 _TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'(\d.*)|(\d+)\.0""")
+_MONTH = "(jan|feb|mar|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)"
 _DATE_PATTERN = re.compile(
     r"\d{1,2}[./]\d{1,2}[./]\d{4}|\d{4}-\d\d-\d\d\b.*"
-    r"|\d\d?(-|\. )(jan|feb|mar|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)",
+    rf"|\d\d?(-|\. ){_MONTH}|{_MONTH}[- ]\d\d",
     re.IGNORECASE,
 )
 _REMARK_PATTERN = re.compile(r"(?<=\w), ?[^\W\d]{4,}\D*$")
+_POSTCODE_AND_CITY_PATTERN = re.compile(r"(\d{4,5}) (\D{3,})")
 _DATE_MESSAGE = "is a date; format the column as text and enter the value again"
 
 
@@ -76,6 +82,26 @@ def read_postcode(value: object, country: str) -> str:
     text = read_text(value, "postcode")
     is_numeric_cell = isinstance(value, int | float) and text.isdecimal()
     return text.zfill(POSTCODE_LENGTHS.get(country, 0)) if is_numeric_cell else text
+
+
+def split_locality(postcode: str, city: str) -> tuple[str, str]:
+    """Return the postcode and the city, also when `city` holds both, as in "01067 Aubach"."""
+    match = None if postcode else _POSTCODE_AND_CITY_PATTERN.fullmatch(city)
+    return (match[1], match[2]) if match else (postcode, city)
+
+
+def _list_keys(text: str) -> list[str]:
+    return [word.canonical for word in split_words(text)]
+
+
+def join_street(prefix: str, name: str, *endings: str) -> str:
+    """Join "N", "Main" and "St", leaving out a part that `name` already has."""
+
+    # The "North" of "N North Ave" and the "St" of "St Marks St" belong to the name.
+    keys = _list_keys(name)
+    has_prefix = len(keys) > 1 and keys[:1] == _list_keys(prefix)
+    missing = [ending for ending in endings if not set(_list_keys(ending)) <= set(keys[1:])]
+    return " ".join(filter(None, ("" if has_prefix else prefix, name, *missing)))
 
 
 def check_street(street: str, field: str) -> str:

@@ -1,6 +1,7 @@
 """Identifies the header row of a table and the column of each address field."""
 
 import re
+import shlex
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
@@ -14,25 +15,38 @@ HEADER_SEARCH_ROW_COUNT = 30
 HEADER_NAMES = {
     "street": "street streetname addrstreet road roadname thoroughfare strasse strassenname "
     "straat straatnaam openbareruimte rue voie nomvoie voienom katu kadunnimi gata calle via "
-    "ulica ulitsa",
+    "ulica ulitsa stname",
+    "prefix": "streetprefix predirection predirectional predir stpredir tipovia tipodevia typevoie",
+    "type": "streettype streetsuffix posttype sttype stpostyp",
+    "direction": "postdirection postdirectional postdir stposdir",
     "number": "housenumber addrhousenumber houseno housenr housenum streetnumber streetno "
     "buildingnumber hausnummer hausnr hnr huisnummer huisnr husnr talonumero osoitenumero "
     "number numero nummer numer house dom nr no num",
     "suffix": "housenumbersuffix numbersuffix hausnummerzusatz hausnummernzusatz huisletter "
-    "suffixe rep bokst",
+    "suffixe rep bokst adz hausnrzusatz hnrzusatz huisnummertoevoeging toevoeging",
     "address": "address fulladdress formattedaddress streetaddress deliveryaddress addressline1 "
     "address1 addrfull adresse anschrift adres adress osoite katuosoite direccion indirizzo",
     "postcode": "postcode postalcode addrpostcode zip zipcode plz postleitzahl codepostal cp "
     "postinumero postnummer postnr codigopostal cap kodpocztowy indeks",
     "city": "city addrcity town locality municipality suburb ort stadt ville commune nomcommune "
     "communenom woonplaats plaats kaupunki postitoimipaikka kunta ciudad citta comune miasto "
-    "miejscowosc gorod",
+    "miejscowosc gorod plzort",
     "lat": "lat latitude latwgs84 breitengrad breedtegraad leveysaste latitud shirota y",
     "lng": "lng lon long longitude lonwgs84 longwgs84 langengrad lengtegraad pituusaste "
     "longitud dolgota x",
     "id": "sourceid addressid id cleinterop",
 }
 
+# Header words that can mean a field and can mean something else, as "Suffix" does.
+AMBIGUOUS_HEADER_WORDS = {
+    "suffix": {"suffix", "zusatz", "letter"},
+    "postcode": {"postcode", "postal", "zip", "zipcode", "plz"},
+    "city": {"city", "town", "ort", "stadt", "ville"},
+}
+# These headers also name a column of row numbers or phone numbers.
+AMBIGUOUS_NUMBER_HEADERS = {"number", "numero", "nummer", "numer", "nr", "no", "num"}
+
+_WORD_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
 _NOTE_PATTERN = re.compile(r"(?<=\w)\s*[(\[].*[)\]]")
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^a-z0-9]")
 _NUMERIC_PATTERN = re.compile(r"-?\d+([.,]\d+)?|.*\d \w.*|.*\w \d.*")
@@ -96,6 +110,23 @@ def find_header(rows: Sequence[Sequence[object]], overrides: ColumnOverrides) ->
         if indexes := _map_columns(names, overrides):
             headers.append(Header(row_index, names, indexes))
     return max(headers, key=lambda header: len(header.indexes), default=None)
+
+
+def check_unread_columns(header: Header, overrides: ColumnOverrides) -> None:
+    """Refuse to ignore a column that may be all that tells two buildings apart."""
+    # Coordinates tell localities apart, but not 83 from 83a.
+    fields = ["suffix"] if "lat" in header.indexes else list(AMBIGUOUS_HEADER_WORDS)
+    for index, name in enumerate(header.names):
+        if index in header.indexes.values():
+            continue
+        words = {word.lower() for word in _WORD_PATTERN.findall(name)}
+        for field in fields:
+            is_decided = field in header.indexes or field in overrides
+            if not is_decided and words & AMBIGUOUS_HEADER_WORDS[field]:
+                raise ImportFileError(
+                    f"the column {name!r} may be part of the address. Read it with "
+                    f"--column {field}={shlex.quote(name)}, or ignore it with --column {field}="
+                )
 
 
 def explain_missing_header(

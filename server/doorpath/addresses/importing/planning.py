@@ -19,6 +19,8 @@ from doorpath.addresses.importing.store import RowStore
 # A source id proves little alone, because unrelated files number their rows 1, 2, 3. It gives a
 # draft another address only when the position stays within this distance.
 RENAME_RADIUS_METERS = 5
+# It moves a draft farther than this only when both name the same postcode or city.
+MOVE_RADIUS_METERS = 2000
 
 
 @dataclass(slots=True)
@@ -74,10 +76,14 @@ def _merge_homonyms(buildings: list[ImportedBuilding]) -> list[ImportedBuilding]
 
 def _is_revision(address: Address, stored: Address) -> bool:
     """Return whether `address`, which has the source id of `stored`, is that building."""
-    if (address.street_key, address.number_key) == (stored.street_key, stored.number_key):
-        return localities_agree(address, stored)
     distance = measure_distance(address.position, stored.position)
-    return distance is not None and distance <= RENAME_RADIUS_METERS
+    if (address.street_key, address.number_key) != (stored.street_key, stored.number_key):
+        return distance is not None and distance <= RENAME_RADIUS_METERS
+    has_shared_field = bool(
+        (address.postcode and stored.postcode) or (address.city and stored.city)
+    )
+    is_near = distance is None or distance <= MOVE_RADIUS_METERS
+    return localities_agree(address, stored) and (has_shared_field or is_near)
 
 
 class Planner:

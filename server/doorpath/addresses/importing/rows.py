@@ -6,27 +6,35 @@ from functools import lru_cache
 from operator import itemgetter
 from pathlib import Path
 
-from doorpath.addresses.address import Address, Position, measure_distance
+from doorpath.addresses.address import METERS_PER_DEGREE, Address, Position, measure_distance
 from doorpath.addresses.importing.cells import (
     check_street,
+    join_street,
     read_coordinate,
     read_house_number,
     read_postcode,
     read_source_id,
     read_text,
+    split_locality,
 )
-from doorpath.addresses.importing.columns import HEADER_NAMES, ColumnOverrides
+from doorpath.addresses.importing.columns import (
+    AMBIGUOUS_NUMBER_HEADERS,
+    HEADER_NAMES,
+    ColumnOverrides,
+    check_unread_columns,
+    normalize_header,
+)
 from doorpath.addresses.importing.errors import ImportFileError, RowError
 from doorpath.addresses.importing.store import RowStore
 from doorpath.addresses.importing.tables import Cells, Table, check_row_count, read_tables
+from doorpath.addresses.importing.whole_addresses import are_whole_addresses, split_address
 from doorpath.addresses.normalization import CACHE_SIZE
-from doorpath.addresses.parser import parse_address
-from doorpath.addresses.parts import extract_parts
 from doorpath.organizations.models import Organization
 
 MAX_REPORTED_ERRORS = 1000
 # Coordinates count as swapped when they are far from the organization and near it if swapped.
 SWAPPED_NEAR_METERS = 100_000
+SWAPPED_NEAR_DEGREES = SWAPPED_NEAR_METERS / METERS_PER_DEGREE
 SWAPPED_FAR_METERS = 500_000
 
 
@@ -61,21 +69,29 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], tuple[Ad
         return read_house_number(*texts, number_field)
 
     @lru_cache(maxsize=CACHE_SIZE)
-    def read_street(street: Hashable, postcode: Hashable, city: Hashable) -> tuple[str, str, str]:
+    def read_street(
+        street: Hashable, prefix: Hashable, street_type: Hashable, direction: Hashable
+    ) -> str:
         name = check_street(read_text(street, "street"), "street" if has_components else "address")
-        return name, read_postcode(postcode, country), read_text(city, "city")
+        endings = read_text(street_type, "type"), read_text(direction, "direction")
+        return join_street(read_text(prefix, "prefix"), name, *endings)
+
+    @lru_cache(maxsize=CACHE_SIZE)
+    def read_locality(postcode: Hashable, city: Hashable) -> tuple[str, str]:
+        return split_locality(read_postcode(postcode, country), read_text(city, "city"))
 
     def read_row(cells: Cells) -> tuple[Address, str]:
         if len(cells) > width and not _is_blank(cells[width:]):
             raise RowError(f"it has {len(cells)} cells and the header has {width}")
-        street, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
+        street, *affixes, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
             [*cells, *padding]
         )
         if not has_components:
-            parts = extract_parts(parse_address(read_text(text, "address"), country))
-            street, number = parts.street, number or parts.house_number
+            parts = split_address(read_text(text, "address"), read_text(number, "number"), country)
+            street, number = parts.street, parts.house_number
             postcode, city = postcode or parts.postcode, city or parts.city
-        street, postcode, city = read_street(street, postcode, city)
+        street = read_street(street, *affixes)
+        postcode, city = read_locality(postcode, city)
         lat, lng = _read_position(lat, lng)
         address = Address(street, read_number(number, suffix), postcode, city, lat, lng)
         return address, read_source_id(source_id)
@@ -99,6 +115,7 @@ class RowCollector:
 
     def __init__(self, organization: Organization, report: Callable[[str], None]) -> None:
         self.organization = organization
+        self.centre = Position(organization.default_lat, organization.default_lng)
         self.report = report
         self.store = RowStore()
         self.error_count = 0
@@ -110,11 +127,16 @@ class RowCollector:
                 names, indexes = table.header.names, table.header.indexes
                 columns = ", ".join(f"{field}={names[index]}" for field, index in indexes.items())
                 self.report(f"Reading {table.name} with the columns {columns}")
-                self._read_table(table)
+                check_unread_columns(table.header, overrides)
+                streets = self._read_table(table)
+                if "street" in indexes and "number" not in overrides:
+                    self._check_number_column(table, streets)
         except (ImportFileError, OSError, UnicodeError, csv.Error) as error:
             raise ImportFileError(f"{path}: {error}") from None
 
-    def _read_table(self, table: Table) -> None:
+    def _read_table(self, table: Table) -> set[str]:
+        """Store the valid rows and return their streets."""
+        streets = set()
         read_row = _create_row_reader(table, self.organization.country)
         located_count, out_of_range_count = 0, 0
         for row_number, cells in enumerate(table.rows, table.first_row_number):
@@ -122,6 +144,7 @@ class RowCollector:
                 if isinstance(cells, RowError):
                     raise cells
                 address, source_id = read_row(cells)
+                self._check_axis_order(address, is_first=located_count == 0)
             except RowError as error:
                 out_of_range_count += isinstance(error, CoordinateRangeError)
                 if isinstance(cells, RowError) or not (
@@ -129,10 +152,8 @@ class RowCollector:
                 ):
                     self._add_error(_describe_error(table, row_number, error))
                 continue
-            if address.lat is not None:
-                located_count += 1
-                if located_count == 1:
-                    self._check_axis_order(address)
+            located_count += address.lat is not None
+            streets.add(address.street)
             self.store.add_row(address, source_id)
             check_row_count(self.store.row_count)
         if out_of_range_count > located_count:
@@ -140,20 +161,38 @@ class RowCollector:
                 "the coordinates are projected or swapped: most are not WGS 84 degrees. Convert "
                 "them to EPSG:4326, or import without them with --column lat= --column lng="
             )
+        return streets
+
+    def _check_number_column(self, table: Table, streets: set[str]) -> None:
+        names, indexes = table.header.names, table.header.indexes
+        street, number = names[indexes["street"]], names[indexes["number"]]
+        if normalize_header(number) in AMBIGUOUS_NUMBER_HEADERS and are_whole_addresses(
+            streets, self.organization.country
+        ):
+            raise ImportFileError(
+                f"the column {street!r} already has house numbers. Ignore the column {number!r} "
+                "with --column number=, or confirm it with --column number=NAME"
+            )
 
     def _add_error(self, description: str) -> None:
         self.error_count += 1
         if len(self.errors) < MAX_REPORTED_ERRORS:
             self.errors.append(description)
 
-    def _check_axis_order(self, address: Address) -> None:
-        centre = Position(self.organization.default_lat, self.organization.default_lng)
-        swapped = Position(address.lng or 0, address.lat or 0)
+    def _check_axis_order(self, address: Address, *, is_first: bool) -> None:
+        """Refuse the file if its first position is swapped, and the row if a later one is."""
+        lat, lng, centre = address.lat, address.lng, self.centre
+        if lat is None or lng is None or abs(lng - centre.lat) > SWAPPED_NEAR_DEGREES:
+            return
         distance = measure_distance(centre, address.position) or 0
-        swapped_distance = measure_distance(centre, swapped) or 0
+        swapped_distance = measure_distance(centre, Position(lng, lat)) or 0
         if distance > SWAPPED_FAR_METERS and swapped_distance < SWAPPED_NEAR_METERS:
-            raise ImportFileError(
-                f"latitude and longitude are swapped: lat={address.lat}, lng={address.lng} is "
-                f"{distance / 1000:.0f} km from the organization's map centre. Name the columns "
-                "with --column lat=NAME --column lng=NAME"
+            message = (
+                f"latitude and longitude are swapped: lat={lat}, lng={lng} is "
+                f"{distance / 1000:.0f} km from the organization's map centre"
             )
+            if is_first:
+                raise ImportFileError(
+                    f"{message}. Name the columns with --column lat=NAME --column lng=NAME"
+                )
+            raise RowError(message, "lat")

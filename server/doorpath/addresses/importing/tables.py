@@ -2,6 +2,7 @@
 
 import csv
 import math
+import re
 import zipfile
 from collections.abc import Iterator, Sequence
 from itertools import chain, islice
@@ -29,6 +30,12 @@ CODECS = {"utf_16": "utf_16", "utf_8": "utf_8_sig", "cp1252": "cp1252"}
 DELIMITERS = ",;\t|"
 SPREADSHEET_SUFFIXES = {".xlsx", ".xlsm", ".xls", ".ods"}
 GEOJSON_SUFFIXES = {".geojson", ".geojsonl", ".json", ".ndjson"}
+
+# Bytes that decode as Windows-1252 although no Western text has them: a Cyrillic or Greek word,
+# a Central European letter inside a word, or UTF-8 in a file that is not UTF-8 throughout.
+_OTHER_ENCODING_PATTERN = re.compile(
+    rb"[\xc0-\xff]{5}|[\xb1\xb3\xb9\xbf](?<=[a-zA-Z].)[a-z]|\xc3[\x80-\xbf]"
+)
 
 Cells = Sequence[object]
 
@@ -65,10 +72,10 @@ def _detect_encoding(content: bytes) -> str:
         content, cp_isolation=list(CODECS), threshold=math.inf, preemptive_behaviour=False
     )
     names = {name for match in matches for name in match.could_be_from_charset}
-    for name, codec in CODECS.items():
-        if name in names:
-            return codec
-    raise ImportFileError("this is not UTF-8, UTF-16 or Windows-1252 text; save it as UTF-8")
+    codec = next((codec for name, codec in CODECS.items() if name in names), None)
+    if codec is None or (codec == "cp1252" and _OTHER_ENCODING_PATTERN.search(content)):
+        raise ImportFileError("this is not UTF-8, UTF-16 or Windows-1252 text; save it as UTF-8")
+    return codec
 
 
 def _split_rows(file: TextIO, delimiter: str) -> Iterator[Cells | RowError]:
