@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {io} from 'socket.io-client';
 
 import {openAddress, pressButton} from './support/courier';
@@ -36,6 +36,21 @@ function listDeviceData(page: Page, organizationId: string) {
       text.includes(id),
     );
   }, organizationId);
+}
+
+/** Returns the lowest and the highest alpha value among the pixels of `image`. */
+function getAlphaRange(image: Locator) {
+  return image.evaluate(async (element: HTMLImageElement) => {
+    await element.decode();
+    const {naturalWidth: width, naturalHeight: height} = element;
+    const context = new OffscreenCanvas(width, height).getContext('2d')!;
+    context.drawImage(element, 0, 0);
+    const alphas = context
+      .getImageData(0, 0, width, height)
+      .data.filter((_value, index) => index % 4 === 3)
+      .sort();
+    return [alphas[0], alphas.at(-1)];
+  });
 }
 
 /** Opens a socket that, unlike the app's, keeps listening after a removal. */
@@ -98,7 +113,9 @@ test('an admin onboards a courier and removes them again', async ({
     await courierDevice.signInByEmail(email);
     const header = courierPage.getByRole('banner');
     await expect(header).toHaveCSS('background-color', 'rgb(198, 40, 40)');
-    await expect(header.getByLabel('Swift Parcel logo')).toBeVisible();
+    const logo = header.getByLabel('Swift Parcel logo');
+    await expect(logo).toBeVisible();
+    expect(await getAlphaRange(logo.locator('img'))).toEqual([0, 255]);
     await openAddress(courierPage, 'Linden Street 16');
     await expect(
       courierPage.getByText('2 of 2 unlocks left this month'),

@@ -24,7 +24,7 @@ export function BrandingScreen(): ReactElement {
       layout="list"
       footer={<SaveFooter form={form} isDisabled={form.isUploadingLogo} />}>
       <FormScrollView scrollEnabled={!isWheelDragging}>
-        <View className="gap-4 p-4">
+        <View className="gap-3 p-4">
           <BrandingPreview branding={form.preview} />
           <Card className="gap-3">
             <ColorWheel
