@@ -10,8 +10,10 @@ import {TextInput, type TextInputProps} from 'react-native';
 
 import {useTheme} from '@/shared/theme/ThemeProvider';
 
-/** True inside a sheet, which moves above the keyboard only for its own input. */
-export const IsInSheetContext = createContext(false);
+/** Set inside a sheet, which moves above the keyboard only for its own input. */
+export const SheetInputContext = createContext<{
+  onChangeText: (text: string) => void;
+} | null>(null);
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
@@ -20,9 +22,14 @@ export interface InputProps extends Omit<TextInputProps, 'className'> {
 }
 
 /** The unframed text input inside `TextField` and `SearchField`. */
-export function Input({style, ...props}: InputProps): ReactElement {
+export function Input({
+  style,
+  onChangeText,
+  ...props
+}: InputProps): ReactElement {
   const {colors, scheme} = useTheme();
-  const Component = useContext(IsInSheetContext)
+  const sheet = useContext(SheetInputContext);
+  const Component = sheet
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
 
@@ -31,6 +38,10 @@ export function Input({style, ...props}: InputProps): ReactElement {
       placeholderTextColor={colors.muted}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
+      onChangeText={text => {
+        sheet?.onChangeText(text);
+        onChangeText?.(text);
+      }}
       style={[
         {
           flex: 1,

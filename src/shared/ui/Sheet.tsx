@@ -9,6 +9,7 @@ import {
   useCallback,
   useEffect,
   useId,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -19,11 +20,12 @@ import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/ui/IconButton';
-import {IsInSheetContext} from '@/components/ui/Input';
+import {SheetInputContext} from '@/components/ui/Input';
 import {Text} from '@/components/ui/Text';
 
 import {useAnnouncement} from '../lib/useAnnouncement';
 import {useBackHandler} from '../lib/useBackHandler';
+import {Notice} from './Notice';
 import {useRegisterOpenSheet} from './SheetHost';
 import {sheetProps} from './sheetParts';
 
@@ -35,7 +37,7 @@ interface SheetProps {
   /** Must set `isOpen` to false. */
   onClose: () => void;
   title: string;
-  /** Turns off closing by a swipe or the backdrop, to protect typed text. */
+  /** Protects typed text: no closing by a swipe or the backdrop, and Close asks first. */
   isForm?: boolean;
   /**
    * Mounted while the sheet shows, through a portal: they do not see contexts
@@ -91,7 +93,20 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useRegisterOpenSheet();
   const sheetRef = useRef<BottomSheet>(null);
-  useBackHandler(isOpen, onClose);
+  const [hasTypedText, setHasTypedText] = useState(false);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const inputContext = useMemo(
+    () => ({
+      onChangeText(text: string) {
+        setHasTypedText(text !== '');
+        setIsAskingToDiscard(false);
+      },
+    }),
+    [],
+  );
+  const requestClose =
+    isForm && hasTypedText ? () => setIsAskingToDiscard(true) : onClose;
+  useBackHandler(isOpen, requestClose);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -136,7 +151,7 @@ function SheetPanel({
           <View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             className="gap-4 px-5"
             style={{paddingBottom: insets.bottom + 16}}>
             <View className="-mb-1 -mr-3 flex-row items-center">
@@ -146,10 +161,19 @@ function SheetPanel({
               <IconButton
                 icon={X}
                 label={t('actions.close')}
-                onPress={onClose}
+                onPress={requestClose}
               />
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            {isAskingToDiscard && (
+              <Notice
+                tone="danger"
+                message={t('discard.title')}
+                action={{label: t('discard.confirm'), onPress: onClose}}
+              />
+            )}
+            <SheetInputContext value={inputContext}>
+              {children}
+            </SheetInputContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
