@@ -2,9 +2,11 @@ import type {KeyValueStorage} from '@/shared/adapters/types';
 
 import {applyMutation} from './applyMutation';
 import {parseStopList} from './schemas';
+import {selectFinishedLists} from './stopSelectors';
 import type {StopList, StopListMutation, StopListSummary} from './types';
 
 const STOP_LIST_KEY_PREFIX = 'stop-lists/v1/';
+const RETAINED_FINISHED_LIST_COUNT = 5;
 
 /** The device's copy of the lists as the server last confirmed them. */
 export class StopListReplica {
@@ -15,6 +17,7 @@ export class StopListReplica {
 
   constructor(private readonly storage: KeyValueStorage) {
     this.lists = new Map(this.readLists().map(list => [list.id, list]));
+    this.evictOldStops();
   }
 
   getLists = (): ReadonlyMap<string, StopList> => this.lists;
@@ -48,6 +51,16 @@ export class StopListReplica {
     const stored = this.lists.get(mutation.listId) ?? null;
     this.revision += 1;
     this.saveList(mutation.listId, applyMutation(stored, mutation));
+  }
+
+  /** Keeps the cost of a start from growing with every finished list. */
+  private evictOldStops(): void {
+    const oldLists = selectFinishedLists([...this.lists.values()])
+      .slice(RETAINED_FINISHED_LIST_COUNT)
+      .filter(({stops}) => stops?.length);
+    this.saveChanges(
+      new Map(oldLists.map(list => [list.id, {...list, stops: null}])),
+    );
   }
 
   private saveChanges(changes: Map<string, StopList | null>): void {

@@ -44,11 +44,22 @@ export function findAdjacentStops(stops: Stop[], stopId: string): Stop[] {
     .filter(stop => stop.id !== stopId && isPending(stop));
 }
 
+function compareLatestChangeFirst(a: StopList, b: StopList): number {
+  return Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+}
+
 /** Returns the lists with pending stops, the most recently changed first. */
 export function selectActiveLists(lists: StopList[]): StopList[] {
   return lists
     .filter(list => getPendingCount(list) > 0)
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    .sort(compareLatestChangeFirst);
+}
+
+/** Returns the other lists, the most recently changed first. */
+export function selectFinishedLists(lists: StopList[]): StopList[] {
+  return lists
+    .filter(list => getPendingCount(list) === 0)
+    .sort(compareLatestChangeFirst);
 }
 
 export function sortNewestFirst(lists: Iterable<StopList>): StopList[] {
