@@ -37,3 +37,8 @@ def list_buildings(organization):
         return list(db.session.scalars(query.order_by(Building.formatted_address, Building.lat)))
 
     return list_sorted
+
+
+@pytest.fixture
+def list_addresses(list_buildings):
+    return lambda: [building.address for building in list_buildings()]

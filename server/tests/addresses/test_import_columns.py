@@ -5,11 +5,6 @@ import pytest
 from doorpath.addresses.address import Address
 
 
-@pytest.fixture
-def list_addresses(list_buildings):
-    return lambda: [building.address for building in list_buildings()]
-
-
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
@@ -88,3 +83,9 @@ def test_keeps_cities_apart_whose_names_start_alike(run_import, list_addresses):
     run_import("Address,City\n3 Maple Rd,Union\n3 Maple Rd,Union City\n")
 
     assert [address.city for address in list_addresses()] == ["Union", "Union City"]
+
+
+def test_keeps_cities_of_one_name_apart_by_their_state(run_import, list_addresses):
+    run_import("Address,City,State\n3 Maple Rd,Springfield,IL\n3 Maple Rd,Springfield,MA\n")
+
+    assert [address.city for address in list_addresses()] == ["Springfield IL", "Springfield MA"]

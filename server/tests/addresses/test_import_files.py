@@ -69,11 +69,6 @@ TEXT_FORMS = {
 }
 
 
-@pytest.fixture
-def list_addresses(list_buildings):
-    return lambda: [building.address for building in list_buildings()]
-
-
 @pytest.mark.parametrize("form", TEXT_FORMS)
 def test_reads_delimited_text(run_import, list_addresses, form):
     result = run_import(TEXT_FORMS[form])

@@ -25,6 +25,7 @@ MAX_LENGTHS = {
     "address": 300,
     "postcode": 20,
     "city": 100,
+    "state": 100,
     "id": 200,
 }
 
@@ -47,6 +48,7 @@ _DATE_PATTERN = re.compile(
 )
 _REMARK_PATTERN = re.compile(r"(?<=\w), ?[^\W\d]{4,}\D*$")
 _POSTCODE_AND_CITY_PATTERN = re.compile(r"(\d{4,5}) (\D{3,})")
+_STATE_CODE_PATTERN = re.compile(r"[A-Z]{2}")
 _DATE_MESSAGE = "is a date; format the column as text and enter the value again"
 
 
@@ -88,6 +90,11 @@ def split_locality(postcode: str, city: str) -> tuple[str, str]:
     """Return the postcode and the city, also when `city` holds both, as in "01067 Aubach"."""
     match = None if postcode else _POSTCODE_AND_CITY_PATTERN.fullmatch(city)
     return (match[1], match[2]) if match else (postcode, city)
+
+
+def append_state_code(city: str, state: str) -> str:
+    """Return "Springfield IL". Any other value than a code is left out: it can be a status."""
+    return f"{city} {state}" if city and _STATE_CODE_PATTERN.fullmatch(state) else city
 
 
 def _list_keys(text: str) -> list[str]:

@@ -31,6 +31,7 @@ HEADER_NAMES = {
     "city": "city addrcity town locality municipality suburb ort stadt ville commune nomcommune "
     "communenom woonplaats plaats kaupunki postitoimipaikka kunta ciudad citta comune miasto "
     "miejscowosc gorod plzort",
+    "state": "state province",
     "lat": "lat latitude latwgs84 breitengrad breedtegraad leveysaste latitud shirota y",
     "lng": "lng lon long longitude lonwgs84 longwgs84 langengrad lengtegraad pituusaste "
     "longitud dolgota x",

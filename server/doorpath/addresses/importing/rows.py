@@ -8,6 +8,7 @@ from pathlib import Path
 
 from doorpath.addresses.address import METERS_PER_DEGREE, Address, Position, measure_distance
 from doorpath.addresses.importing.cells import (
+    append_state_code,
     check_street,
     join_street,
     read_coordinate,
@@ -83,8 +84,8 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], tuple[Ad
     def read_row(cells: Cells) -> tuple[Address, str]:
         if len(cells) > width and not _is_blank(cells[width:]):
             raise RowError(f"it has {len(cells)} cells and the header has {width}")
-        street, *affixes, number, suffix, text, postcode, city, lat, lng, source_id = select_cells(
-            [*cells, *padding]
+        street, *affixes, number, suffix, text, postcode, city, state, lat, lng, source_id = (
+            select_cells([*cells, *padding])
         )
         if not has_components:
             parts = split_address(read_text(text, "address"), read_text(number, "number"), country)
@@ -93,6 +94,8 @@ def _create_row_reader(table: Table, country: str) -> Callable[[Cells], tuple[Ad
         street = read_street(street, *affixes)
         postcode, city = read_locality(postcode, city)
         lat, lng = _read_position(lat, lng)
+        if not postcode and lat is None:  # Only the state can tell two cities of one name apart.
+            city = append_state_code(city, read_text(state, "state"))
         address = Address(street, read_number(number, suffix), postcode, city, lat, lng)
         return address, read_source_id(source_id)
 
