@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
@@ -48,6 +49,8 @@ interface SheetProps {
 
 export function Sheet(props: SheetProps): ReactElement | null {
   const {isOpen} = props;
+  // A share can open another screen at any time. The sheet keeps its input meanwhile.
+  const isScreenFocused = useIsFocused();
   // The portal host renders all sheets as siblings, so keys must be unique.
   const sheetId = useId();
   // The last open content stays up during the closing animation.
@@ -76,6 +79,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
           key={`${sheetId}/${panelKey}`}
           {...visibleProps}
           isOpen={isOpen}
+          isHidden={isOpen && !isScreenFocused}
         />
       </Portal>
     )
@@ -87,8 +91,9 @@ function SheetPanel({
   onClose,
   title,
   isForm = false,
+  isHidden,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps & {isHidden: boolean}): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useRegisterOpenSheet();
@@ -106,16 +111,22 @@ function SheetPanel({
   );
   const requestClose =
     isForm && hasTypedText ? () => setIsAskingToDiscard(true) : onClose;
-  useBackHandler(isOpen, requestClose);
+  const isActive = isOpen && !isHidden;
+  useBackHandler(isActive, requestClose);
   useAnnouncement(title);
 
   useEffect(() => {
-    if (isOpen) {
+    if (isActive) {
       return registerOpenSheet();
     }
     Keyboard.dismiss();
-    sheetRef.current?.forceClose();
-  }, [isOpen, registerOpenSheet]);
+  }, [isActive, registerOpenSheet]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isOpen]);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -135,9 +146,12 @@ function SheetPanel({
 
   return (
     <View
-      aria-hidden={!isOpen}
+      aria-hidden={!isActive}
       className="absolute inset-0"
-      style={{pointerEvents: isOpen ? 'auto' : 'none'}}>
+      style={{
+        pointerEvents: isActive ? 'auto' : 'none',
+        opacity: isHidden ? 0 : 1,
+      }}>
       <BottomSheet
         ref={sheetRef}
         {...sheetProps}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,10 +27,12 @@ export function PhotoViewer({
   const {t} = useTranslation();
   const {SystemBars} = useAdapters();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const [size, setSize] = useState({width: 0, height: 0});
 
   return (
     <Modal
+      visible={isScreenFocused}
       aria-label={label}
       statusBarTranslucent
       navigationBarTranslucent

@@ -27,7 +27,7 @@ export function MiniMap({markers, currentMarker}: MiniMapProps): ReactElement {
 
   return (
     <View
-      className="mx-4 mb-3 overflow-hidden rounded-lg"
+      className="mx-4 mb-3 mt-2 overflow-hidden rounded-lg"
       style={{height: isShortScreen ? 68 : 124}}>
       <MapPanel
         isSatellite

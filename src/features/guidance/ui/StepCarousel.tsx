@@ -70,7 +70,7 @@ export function StepCarousel({
               contentContainerStyle={{
                 flexGrow: 1,
                 paddingHorizontal: 16,
-                paddingBottom: 12,
+                paddingBottom: 4,
               }}>
               <StepView step={step} door={door} path={path} />
             </ScrollView>

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,10 +16,12 @@ export function CameraModal({capture}: {capture: PhotoCapture}): ReactElement {
   const {t} = useTranslation('photo');
   const {CameraView, SystemBars} = useAdapters();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
 
   return (
     <Modal
+      visible={isScreenFocused}
       aria-label={t('camera.title')}
       statusBarTranslucent
       navigationBarTranslucent
