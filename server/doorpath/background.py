@@ -7,6 +7,7 @@ import structlog
 from celery import Celery, Task
 from flask import Flask
 from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy.exc import SQLAlchemyError
 
 from doorpath.config import REDIS_TIMEOUT_OPTIONS, Settings
 from doorpath.database import run_after_commit
@@ -18,7 +19,12 @@ def create_celery(app: Flask, settings: Settings, beat_schedule: dict[str, Any])
     class ApplicationTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
-                return self.run(*args, **kwargs)
+                try:
+                    return self.run(*args, **kwargs)
+                except SQLAlchemyError as error:
+                    # Celery logs an exception's `repr`, which here would quote row values.
+                    logger.exception("task_failed", task=self.name)
+                    raise RuntimeError(type(error).__name__) from None
 
     celery: Celery = Celery("doorpath", task_cls=ApplicationTask)
     celery.conf.update(

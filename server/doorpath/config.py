@@ -2,6 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated, Literal, Self, cast
+from urllib.parse import urlsplit
 
 from flask import current_app
 from limits import parse_many
@@ -61,6 +62,15 @@ class Settings(BaseSettings):
     socketio_async_mode: Literal["threading", "gevent"] = "threading"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
+    @field_validator("database_url", "redis_url")
+    @classmethod
+    def refuse_invalid_port(cls, value: str) -> str:
+        try:
+            _ = urlsplit(value).port
+        except ValueError:
+            raise ValueError("must have a numeric port and a percent-encoded password") from None
+        return value
+
     @field_validator("secret_key")
     @classmethod
     def refuse_weak_secret_key(cls, value: SecretStr) -> SecretStr:
@@ -85,9 +95,11 @@ class Settings(BaseSettings):
         return value
 
     @model_validator(mode="after")
-    def refuse_unencrypted_mail_password(self) -> Self:
+    def check_mail_credentials(self) -> Self:
         if self.mail_password is not None and not self.mail_use_tls:
             raise ValueError("MAIL_PASSWORD requires MAIL_USE_TLS=true")
+        if (self.mail_username is None) != (self.mail_password is None):
+            raise ValueError("MAIL_USERNAME and MAIL_PASSWORD must be set together")
         return self
 
 

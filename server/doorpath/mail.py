@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 
 import structlog
 from flask import current_app
@@ -27,6 +28,12 @@ class VerifiedConnection(Connection):
             host.close()
             raise
         return host
+
+    def __exit__(self, *_exception: object) -> None:
+        # A failure of QUIT does not undo the delivery, so it must not cause a retry.
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 class VerifiedMail(Mail):

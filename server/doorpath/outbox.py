@@ -5,14 +5,15 @@ only delays the work.
 """
 
 from collections.abc import Callable
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import structlog
-from sqlalchemy import Select, inspect, tuple_
+from sqlalchemy import ColumnElement, Select, func, inspect, select, tuple_
 
 from doorpath.database import Base, db
 
 Row = TypeVar("Row", bound=Base)
+Key = tuple[object, ...]
 
 logger = structlog.get_logger()
 
@@ -27,17 +28,44 @@ def process_due_rows(due_rows: Select[Row], process: Callable[[Row], None]) -> N
     `process` must change the row so that it is no longer due. The row is locked meanwhile, and
     concurrent workers skip it. Any error but `DeferredError` ends the run.
     """
-    primary_key = inspect(due_rows.column_descriptions[0]["entity"]).primary_key
-    for key in db.session.execute(due_rows.with_only_columns(*primary_key)).all():
-        row = db.session.scalar(
-            due_rows.where(tuple_(*primary_key) == tuple(key)).with_for_update(
-                skip_locked=True, key_share=True
-            )
-        )
-        try:
-            if row is not None:
-                process(row)
-            db.session.commit()
-        except DeferredError as error:
-            db.session.rollback()
-            logger.warning("work_deferred", reason=str(error))
+    for key in _list_keys(due_rows):
+        _process_row(due_rows, key, process)
+
+
+def process_due_rows_exclusively(
+    due_rows: Select[Row], process: Callable[[Row], None], lock_name: str
+) -> None:
+    """Like `process_due_rows`, in one worker at a time, so that a backlog leaves the others free.
+
+    The worker that holds the lock also processes the rows of the runs that found it taken.
+    """
+    try_lock = select(func.pg_try_advisory_xact_lock(func.hashtext(lock_name)))
+    attempted_keys: set[Key] = set()
+    while keys := [key for key in _list_keys(due_rows) if key not in attempted_keys]:
+        with db.engine.connect() as lock_connection:
+            if not lock_connection.scalar(try_lock):
+                return
+            for key in keys:
+                _process_row(due_rows, key, process)
+        attempted_keys.update(keys)
+
+
+def _get_key_columns(due_rows: Select[Row]) -> tuple[ColumnElement[Any], ...]:
+    return tuple(inspect(due_rows.column_descriptions[0]["entity"]).primary_key)
+
+
+def _list_keys(due_rows: Select[Row]) -> list[Key]:
+    keys = db.session.execute(due_rows.with_only_columns(*_get_key_columns(due_rows)))
+    return [tuple(key) for key in keys]
+
+
+def _process_row(due_rows: Select[Row], key: Key, process: Callable[[Row], None]) -> None:
+    due_row = due_rows.where(tuple_(*_get_key_columns(due_rows)) == key)
+    row = db.session.scalar(due_row.with_for_update(skip_locked=True, key_share=True))
+    try:
+        if row is not None:
+            process(row)
+        db.session.commit()
+    except DeferredError as error:
+        db.session.rollback()
+        logger.warning("work_deferred", reason=str(error))

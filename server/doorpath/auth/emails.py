@@ -6,6 +6,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
 MAX_EMAIL_LENGTH = 254
+INVALID_EMAIL_MESSAGE = "Enter a valid email address"
 
 
 def normalize_email(text: str) -> str:
@@ -16,7 +17,10 @@ def normalize_email(text: str) -> str:
             text.strip(), check_deliverability=False, allow_smtputf8=False, test_environment=True
         )
     except EmailNotValidError:
-        raise ValueError("Enter a valid email address") from None
+        raise ValueError(INVALID_EMAIL_MESSAGE) from None
+    # Mail libraries decode an RFC 2047 encoded word, and would deliver to another address.
+    if "=?" in address.local_part:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

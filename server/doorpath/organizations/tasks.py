@@ -6,7 +6,7 @@ from sqlalchemy import select
 from doorpath.background import build_schedule_entry
 from doorpath.mail import send_text_mail
 from doorpath.organizations.models import Membership, Role
-from doorpath.outbox import process_due_rows
+from doorpath.outbox import process_due_rows_exclusively
 
 ROLE_DESCRIPTIONS = {
     Role.COURIER: "a courier",
@@ -40,7 +40,7 @@ def send_invitations() -> None:
         .where(Membership.invitation_due_at.is_not(None))
         .order_by(Membership.invitation_due_at)
     )
-    process_due_rows(due_invitations, send_invitation_mail)
+    process_due_rows_exclusively(due_invitations, send_invitation_mail, lock_name="invitations")
 
 
 BEAT_SCHEDULE = {

@@ -133,7 +133,10 @@ def test_a_depot_can_sign_in_from_one_ip_address(request_code, monkeypatch):
     assert statuses == {204}
 
 
-@pytest.mark.parametrize("email", ["", "maria", "a@b", "a@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "maria", "a@b", "=?utf-8?q?maria?=@example.com", "a@example.com\nBcc: b@example.com"],
+)
 def test_invalid_email_is_refused(request_code, email):
     response = request_code(email)
 

@@ -46,6 +46,9 @@ def test_missing_setting_is_named(environment, name, is_empty):
         ("SECRET_KEY", "hunter2"),
         ("SECRET_KEY", "hunter2" * 10),
         ("DATABASE_URL", "mysql://doorpath:hunter2@db.example.com/doorpath"),
+        ("REDIS_URL", "redis://redis.example.com:hunter2/0"),
+        ("MAIL_USERNAME", "hunter2"),
+        ("MAIL_PASSWORD", "hunter2"),
         ("SIGN_IN_LIMIT_PER_IP", "hunter2"),
     ],
 )

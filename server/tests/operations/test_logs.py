@@ -1,8 +1,9 @@
 import pytest
 from sqlalchemy.exc import IntegrityError
 
+from doorpath.auth.models import SignInCode
 from doorpath.buildings import schemas
-from doorpath.database import db
+from doorpath.database import db, get_current_time
 from doorpath.logs import format_exception
 from tests.factories import create_available_building
 
@@ -36,3 +37,15 @@ def test_only_a_plain_request_id_is_kept(anonymous_client, request_id, is_kept):
     response = anonymous_client.get("/health", headers={"X-Request-Id": request_id})
 
     assert (response.headers["X-Request-Id"] == request_id) is is_kept
+
+
+def test_task_hides_row_values_from_celery(app):
+    @app.extensions["celery"].task(shared=False)
+    def insert_invalid_row():
+        db.session.add(SignInCode(email="K4711", attempt_count=-1, expires_at=get_current_time()))
+        db.session.commit()
+
+    with pytest.raises(RuntimeError, match="IntegrityError") as raised:
+        insert_invalid_row()
+
+    assert "K4711" not in repr(raised.value) + format_raised(raised)

@@ -1,5 +1,7 @@
 import ssl
 from datetime import timedelta
+from smtplib import SMTPServerDisconnected
+from unittest.mock import Mock
 
 import pytest
 from cryptography import x509
@@ -56,3 +58,11 @@ def test_mail_is_not_sent_to_an_untrusted_server(tls_mail_server):
         send_text_mail("maria@example.com", "Subject", "Body")
 
     assert tls_mail_server.messages == []
+
+
+def test_disconnection_after_delivery_is_no_failure(app, inbox, monkeypatch):
+    monkeypatch.setattr("smtplib.SMTP.quit", Mock(side_effect=SMTPServerDisconnected))
+
+    send_text_mail("maria@example.com", "Subject", "Body")
+
+    assert len(inbox) == 1

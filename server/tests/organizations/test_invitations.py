@@ -178,3 +178,19 @@ def test_deferred_invitation_does_not_block_later_ones(invite, mail_server, inbo
     invite("later@example.com")
 
     assert [message["To"] for message in inbox] == ["later@example.com"]
+
+
+def test_second_run_leaves_its_invitation_to_the_running_one(invite, monkeypatch):
+    steps = []
+
+    def send_mail(recipient, _subject, _body):
+        steps.append(recipient)
+        if recipient == EMAIL:
+            invite("later@example.com")
+            steps.append("second run ended")
+
+    monkeypatch.setattr("doorpath.organizations.tasks.send_text_mail", send_mail)
+
+    invite()
+
+    assert steps == [EMAIL, "second run ended", "later@example.com"]
