@@ -89,11 +89,6 @@ def create_building(organization_id: UUID, address: Address) -> Building:
     return building
 
 
-def find_or_create_building(organization_id: UUID, address: Address) -> Building:
-    lock_addresses(organization_id)
-    return find_building(organization_id, address) or create_building(organization_id, address)
-
-
 def is_same_address(first: Address, second: Address) -> bool:
     return (
         first.street_key == second.street_key

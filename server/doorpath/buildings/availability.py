@@ -115,10 +115,3 @@ def fetch_availability_rows(member: Member, building_ids: Iterable[UUID]) -> Seq
     """Fetch those of `building_ids` that belong to the member's organization, in one query."""
     parameters = build_member_parameters(member) | {"building_ids": list(building_ids)}
     return db.session.execute(_AVAILABILITY_QUERY, parameters).all()
-
-
-def get_availabilities(
-    member: Member, building_ids: Iterable[UUID]
-) -> dict[UUID, BuildingAvailability]:
-    rows = fetch_availability_rows(member, building_ids)
-    return {row.id: read_availability(member, row) for row in rows}

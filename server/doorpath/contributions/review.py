@@ -65,7 +65,7 @@ def dismiss_requested_address(member: Member, requested_address_id: UUID, note: 
         .where(
             Contribution.organization_id == member.organization_id,
             IS_LISTED_REQUEST,
-            requested_address_id == REQUESTED_ADDRESS_ID,
+            REQUESTED_ADDRESS_ID == requested_address_id,  # noqa: SIM300
         )
         .with_for_update()
     ).all()

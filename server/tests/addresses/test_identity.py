@@ -1,10 +1,11 @@
 import pytest
 
+from doorpath.addresses import identity
 from doorpath.addresses.address import Address
 from doorpath.addresses.identity import (
     change_address,
     find_building,
-    find_or_create_building,
+    lock_addresses,
     merge_draft,
 )
 from doorpath.addresses.models import FormerAddress
@@ -31,17 +32,19 @@ WITHOUT_POSITION = ADDRESS._replace(lat=None, lng=None)
     ],
 )
 def test_finds_a_building_by_identity(organization, address, is_same):
-    building = find_or_create_building(organization.id, ADDRESS)
+    building = identity.create_building(organization.id, ADDRESS)
 
     assert (find_building(organization.id, address) is building) == is_same
 
 
-def test_concurrent_calls_create_one_building(app, organization):
+def test_the_address_lock_prevents_a_duplicate_building(app, organization):
     organization_id = organization.id
 
     def find_or_create():
         with app.app_context():
-            building = find_or_create_building(organization_id, ADDRESS)
+            lock_addresses(organization_id)
+            building = find_building(organization_id, ADDRESS)
+            building = building or identity.create_building(organization_id, ADDRESS)
             db.session.commit()
             return building.id
 
