@@ -6,9 +6,16 @@ import {
   deliverNextStop,
   pasteLines,
   pressSheetButton,
+  runStopAction,
   startWithList,
 } from '../../../test/stop-lists/stopListHelpers';
-import {advanceTime, openDrawerItem, TestApp} from '../../../test/TestApp';
+import {
+  advanceTime,
+  openDrawerItem,
+  pressButton,
+  TestApp,
+  typeText,
+} from '../../../test/TestApp';
 
 /** Another device fills the list while this one adds a stop offline. */
 async function startWithRefusedStop() {
@@ -43,6 +50,52 @@ test('refused stops can go to another list', async () => {
   await pressSheetButton(/^Evening/);
   expect(otherList.stops).toMatchObject([{text: 'Elm Grove 4'}]);
   expect(screen.queryByText('1 change couldn’t be saved')).toBeNull();
+});
+
+describe('work on stops whose addition is refused later', () => {
+  const expectedStops = [
+    {text: 'Elm Grove 1', status: 'done'},
+    {text: 'Elm Grove 2', status: 'pending', note: 'Ring twice'},
+  ];
+
+  async function startWithOfflineWork() {
+    const app = new TestApp();
+    const otherList = app.api.stopLists.add(app.user.id, 'Evening');
+    const {list} = await startWithList([], app);
+    await app.device.setOnline(false);
+    await pasteLines(['Elm Grove 1', 'Elm Grove 2', 'Elm Grove 3']);
+    await pressSheetButton('Add 3 stops');
+    await deliverNextStop();
+    await runStopAction('Elm Grove 2', 'Add a note');
+    await typeText('Note', 'Ring twice');
+    await pressSheetButton('Save note');
+    await runStopAction('Elm Grove 3', 'Delete stop');
+    return {app, list, otherList};
+  }
+
+  test('moves with them out of a deleted list', async () => {
+    const {app, list, otherList} = await startWithOfflineWork();
+    app.api.stopLists.remove(list);
+    await app.device.setOnline(true);
+    await pressSheetButton('Go back');
+    await pressButton('1 change couldn’t be saved');
+    await pressSheetButton('Add to another list');
+    await pressSheetButton(/^Evening/);
+    expect(otherList.stops).toMatchObject(expectedStops);
+  });
+
+  test('is one refused change that Retry sends whole after a restart', async () => {
+    const {app, list} = await startWithOfflineWork();
+    createAddresses(200).forEach(text => app.api.stopLists.addStop(list, text));
+    await app.device.setOnline(true);
+    await advanceTime(100);
+    list.stops = [];
+    await app.restart();
+    await openDrawerItem('Stop lists');
+    await pressSheetButton('1 change couldn’t be saved');
+    await pressSheetButton('Retry');
+    expect(list.stops).toMatchObject(expectedStops);
+  });
 });
 
 test('Discard asks before it drops a refused change', async () => {

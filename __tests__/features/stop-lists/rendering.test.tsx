@@ -49,6 +49,13 @@ test('completing the next stop also renders the row that becomes next', async ()
   expect(getListRenderCount()).toBe(0);
 });
 
+test('an acknowledged delivery does not fetch the list again', async () => {
+  const {app} = await startWithList();
+  const requestCount = app.api.findRequests(/^get \/lists/).length;
+  await deliverNextStop();
+  expect(app.api.findRequests(/^get \/lists/)).toHaveLength(requestCount);
+});
+
 test('a downloaded stop opens while the server answers nothing', async () => {
   const app = new TestApp();
   app.addBuilding({houseNumber: '1'});

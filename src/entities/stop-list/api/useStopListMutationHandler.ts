@@ -4,6 +4,7 @@ import {hasErrorCode} from '@/shared/api/ApiError';
 import {useApi} from '@/shared/api/client';
 import type {MutationHandler} from '@/shared/mutation-queue/model/types';
 
+import {mergeIntoRefused} from '../model/mergeIntoRefused';
 import {stopListMutationType} from '../model/stopListMutationType';
 import type {StopListMutation} from '../model/types';
 import {useStopListReplica} from '../model/useStopListStore';
@@ -19,6 +20,7 @@ export function useStopListMutationHandler(): MutationHandler<StopListMutation> 
   return {
     type: stopListMutationType,
     EditAction: MoveRefusedStopsButton,
+    mergeIntoRefused,
     async send(mutation, {entryId, signal}) {
       try {
         await sendMutation(api, mutation, entryId, signal);
@@ -33,7 +35,11 @@ export function useStopListMutationHandler(): MutationHandler<StopListMutation> 
           throw error;
         }
       }
-      if (replica.getLists().has(mutation.listId)) {
+      // The replica resolves a status exactly as the server does.
+      if (
+        mutation.kind !== 'setStatus' &&
+        replica.getLists().has(mutation.listId)
+      ) {
         queryClient.invalidateQueries(
           {queryKey: stopListKeys.detail(mutation.listId)},
           {cancelRefetch: false},

@@ -27,7 +27,10 @@ function isLater(timestamp: string | null, other: string): boolean {
   return timestamp !== null && Date.parse(timestamp) > Date.parse(other);
 }
 
-function applyToStops(stops: Stop[], mutation: StopListMutation): Stop[] {
+export function applyToStops(
+  stops: Stop[],
+  mutation: StopListMutation,
+): Stop[] {
   switch (mutation.kind) {
     case 'addStops':
       return insertStops(stops, mutation.stops, mutation.beforeStopId);

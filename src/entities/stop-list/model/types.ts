@@ -15,6 +15,8 @@ export interface StopList extends StopListSummary {
 export interface StopInput {
   text: string;
   result?: AddressReference & {directionsAddress?: string | null};
+  /** The work already done on a stop that comes from another list. */
+  progress?: Pick<Stop, 'note' | 'status' | 'skipReason' | 'statusChangedAt'>;
 }
 
 export type StopListChange =

@@ -27,7 +27,11 @@ export function MoveRefusedStopsButton({
   }
   return isPicking ? (
     <ListPicker
-      addresses={mutation.stops.map(stop => ({text: stop.text, result: stop}))}
+      addresses={mutation.stops.map(stop => ({
+        text: stop.text,
+        result: stop,
+        progress: stop,
+      }))}
       onAdded={() => {
         onClose();
         queue.discard(entryId);

@@ -167,8 +167,7 @@ export class MutationQueue {
           signal,
           savePayload: payload => {
             if (!signal.aborted) {
-              writeEntry(this.options.storage, {...entry, payload});
-              this.updateEntry(entry.id, {payload});
+              this.savePayload(entry, payload);
             }
           },
         });
@@ -191,6 +190,7 @@ export class MutationQueue {
         ? error.refusal
         : this.options.getRefusal(error);
     if (refusal) {
+      this.mergeLaterEntries(entry.id);
       this.setRefusal(entry.id, refusal);
       return;
     }
@@ -201,6 +201,42 @@ export class MutationQueue {
     }, getRetryDelayMs(failureCount));
     this.cancelBackoffByEntryId.set(entry.id, cancel);
     this.updateEntry(entry.id, {failureCount});
+  }
+
+  private mergeLaterEntries(id: string): void {
+    const refused = this.findEntry(id);
+    if (!refused) {
+      return;
+    }
+    const {type, mergeIntoRefused} = this.getHandler(refused.type);
+    const later = this.entries.filter(
+      entry =>
+        entry.sequence > refused.sequence &&
+        entry.type === refused.type &&
+        type.getLane(entry.payload) === type.getLane(refused.payload),
+    );
+    const payloads = mergeIntoRefused?.(
+      refused.payload,
+      later.map(({payload}) => payload),
+    );
+    try {
+      // The refused entry is written first, so an interruption loses nothing.
+      [refused, ...later].forEach((entry, index) => {
+        const payload = payloads?.[index];
+        if (payload === null) {
+          this.deleteEntry(entry.id);
+        } else if (payload !== undefined && payload !== entry.payload) {
+          this.savePayload(entry, payload);
+        }
+      });
+    } catch {
+      // The disk is full: the remaining entries stay as they are.
+    }
+  }
+
+  private savePayload(entry: QueueEntry, payload: unknown): void {
+    writeEntry(this.options.storage, {...entry, payload});
+    this.updateEntry(entry.id, {payload});
   }
 
   private setRefusal(id: string, refusal: Refusal | null): void {

@@ -66,6 +66,12 @@ export interface MutationHandler<Payload = unknown> {
   type: MutationType<Payload>;
   /** Resolves on acknowledgement. Must be idempotent: it can be repeated. */
   send(payload: Payload, context: SendContext<Payload>): Promise<void>;
+  /**
+   * Lets a refused payload take over the `later` ones of its lane that depend on
+   * it. Returns one replacement for `refused` and for each of `later`, in that
+   * order. Null deletes that entry.
+   */
+  mergeIntoRefused?(refused: Payload, later: Payload[]): (Payload | null)[];
   /** Releases what the payload refers to, such as files. */
   onDiscard?(payload: Payload): void;
   /** Rendered beside Retry and Discard on a refused entry. */
