@@ -68,6 +68,7 @@ test('stores the photos and marks the stops', async () => {
   await pressSheetButton('Done');
   expect(app.device.files.sources.size).toBe(3);
   expect(screen.getAllByLabelText('Saved for offline')).toHaveLength(3);
+  expect(screen.getByText('Ready offline')).toBeOnTheScreen();
 });
 
 test('unlocks in stop order and names the stops that the quota left locked', async () => {
@@ -125,6 +126,24 @@ test('shows progress, and stops between two buildings on request', async () => {
   await pressSheetButton('Stop downloading');
   await advanceTime(5000);
   expect(getUnlockedIds()).toHaveLength(2);
+});
+
+test('leaving the list says that the download stopped', async () => {
+  const {app} = createApp();
+  app.api.intercept(/^post .*unlock$/, () => new Promise(() => {}));
+  await openEstimate(app);
+  await pressSheetButton('Download');
+  await pressSheetButton('Close');
+  await advanceTime(300);
+  await pressSheetButton('Back');
+  expect(screen.getByText(/^The download stopped/)).toBeOnTheScreen();
+});
+
+test('the list offers no download without a connection', async () => {
+  const {app} = createApp();
+  await startWithList(ADDRESSES, app);
+  await app.device.setOnline(false);
+  expect(screen.queryByText('Download for offline')).toBeNull();
 });
 
 test('after a lost connection, Retry downloads only the rest', async () => {

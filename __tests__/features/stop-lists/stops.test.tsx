@@ -64,6 +64,50 @@ test.each(['Dog in the yard', ''])(
   },
 );
 
+test('Undo returns a delivered stop to skipped, with its reason', async () => {
+  const {list} = await startWithList();
+  await pressButton('Skip');
+  await typeText('Reason (optional)', 'Dog in the yard');
+  await pressSheetButton('Skip stop');
+  await runStopAction('Mill Lane 1', 'Delivered');
+  await pressSheetButton('Undo');
+  expect(list.stops[0]).toMatchObject({
+    status: 'skipped',
+    skipReason: 'Dog in the yard',
+  });
+});
+
+test.each([
+  ['Delivered', 'Delivered Mill Lane 2'],
+  ['Delete stop', 'Deleted Mill Lane 2'],
+  ['Skip', 'Skip Mill Lane 2'],
+])('"%s" names the stop', async (action, expectedText) => {
+  await startWithList();
+  await runStopAction('Mill Lane 2', action);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Undo restores the order from before a drop', async () => {
+  const {list} = await startWithList();
+  const data = list.stops.map(({id}) => id);
+  data.unshift(data.pop()!);
+  await fireEvent(getRow('Mill Lane 3'), 'dragEnd', {from: 2, to: 0, data});
+  expect(screen.getByText('Moved Mill Lane 3 to stop 1')).toBeOnTheScreen();
+  await pressSheetButton('Undo');
+  expect(getTexts(list)).toEqual(ADDRESSES);
+});
+
+test("a screen reader's tap on a handle offers the move buttons", async () => {
+  const {list} = await startWithList();
+  await fireEvent(
+    screen.getByRole('button', {name: 'Reorder Mill Lane 2'}),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'activate'}},
+  );
+  await pressSheetButton('Move up');
+  expect(getTexts(list)[0]).toBe('Mill Lane 2');
+});
+
 test('reopens a stop from its sheet', async () => {
   const {list} = await startWithList();
   await deliverNextStop();
@@ -165,6 +209,15 @@ describe('working through a round', () => {
     await pressSheetButton('Delivered');
     await pressSheetButton('Also deliver 1 more stop here');
     expect(getStatuses(list)).toEqual(['done', 'done', 'pending', 'pending']);
+  });
+
+  test('Undo also reopens the rest of the building', async () => {
+    const {list} = await startWithSharedBuilding();
+    await pressButton('Start next stop');
+    await pressSheetButton('Delivered');
+    await pressSheetButton('Also deliver 1 more stop here');
+    await pressSheetButton('Undo');
+    expect(getStatuses(list)).not.toContain('done');
   });
 
   test('Back returns to the list, not to the previous stop', async () => {

@@ -6,7 +6,7 @@ import {QueueStorageError} from '@/shared/mutation-queue/model/errors';
 import type {StopReference} from '@/shared/navigation/routes';
 import {useToast} from '@/shared/ui/Toast';
 
-import {getStopLimitError} from './formatStop';
+import {formatStopAddress, getStopLimitError} from './formatStop';
 import type {Stop, StopListChange} from './types';
 import {useStopListStore} from './useStopListStore';
 
@@ -72,7 +72,9 @@ export function useStopListActions(): StopListActions {
         return false;
       }
       showToast({
-        message: i18n.t('stopLists:stop.deleted'),
+        message: i18n.t('stopLists:stop.deleted', {
+          address: formatStopAddress(stop).title,
+        }),
         action: {
           label: i18n.t('actions.undo'),
           // The server never accepts a deleted id again, so this adds a copy.

@@ -1,6 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Flag from 'lucide-react-native/icons/flag';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -38,25 +38,41 @@ export function NextStopSheet({
     const list = lists.get(listId);
     return selectStop(list, findStopAfter(list?.stops ?? [], stopId)?.id);
   });
+  const [alsoDeliveredIds, setAlsoDeliveredIds] = useState<string[]>([]);
   const isSkipped = current?.stop.status === 'skipped';
   const adjacentStopIds = isSkipped ? [] : (current?.adjacentStopIds ?? []);
 
-  const closeAnd = (action: () => void) => (): void => {
+  function close(): void {
+    setAlsoDeliveredIds([]);
     onClose();
+  }
+
+  const closeAnd = (action: () => void) => (): void => {
+    close();
     action();
   };
+
+  function deliverAdjacentStops(): void {
+    if (deliverStops(listId, adjacentStopIds)) {
+      setAlsoDeliveredIds(adjacentStopIds);
+    }
+  }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
-      title={isSkipped ? t('status.skipped') : t('status.done')}>
+      onClose={close}
+      title={
+        isSkipped
+          ? t('status.skipped')
+          : t('next.deliveredTitle', {count: alsoDeliveredIds.length + 1})
+      }>
       {adjacentStopIds.length > 0 && (
         <Button
           variant="soft"
           icon={CheckCheck}
           label={t('stop.deliverRest', {count: adjacentStopIds.length})}
-          onPress={() => deliverStops(listId, adjacentStopIds)}
+          onPress={deliverAdjacentStops}
         />
       )}
       {next ? (
@@ -86,7 +102,9 @@ export function NextStopSheet({
         <Button
           variant="plain"
           label={t('common:actions.undo')}
-          onPress={closeAnd(() => reopenStops(listId, [stopId]))}
+          onPress={closeAnd(() =>
+            reopenStops(listId, [stopId, ...alsoDeliveredIds]),
+          )}
         />
       </View>
     </Sheet>

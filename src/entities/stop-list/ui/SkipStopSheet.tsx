@@ -6,7 +6,9 @@ import {Chip} from '@/components/ui/Chip';
 import type {StopReference} from '@/shared/navigation/routes';
 import {Sheet} from '@/shared/ui/Sheet';
 
+import {formatStopAddress} from '../model/formatStop';
 import {MAX_SKIP_REASON_LENGTH} from '../model/limits';
+import {useStop} from '../model/useStop';
 import {useStopListActions} from '../model/useStopListActions';
 import {TextForm} from './TextForm';
 
@@ -31,6 +33,7 @@ export function SkipStopSheet({
 }: SkipStopSheetProps): ReactElement {
   const {t} = useTranslation('stopLists');
   const {skipStop} = useStopListActions();
+  const stop = useStop(reference)?.stop;
   const reasons = REASON_KEYS.map(key => t(`skip.reasons.${key}`));
 
   function submit(reason: string): void {
@@ -45,7 +48,7 @@ export function SkipStopSheet({
       isForm
       isOpen={reference !== null}
       onClose={onClose}
-      title={t('skip.title')}>
+      title={t('skip.title', {address: stop && formatStopAddress(stop).title})}>
       <TextForm
         label={t('skip.reason')}
         initialText=""

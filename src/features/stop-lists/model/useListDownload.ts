@@ -4,6 +4,8 @@ import {useEffect, useRef, useState} from 'react';
 import {buildingKeys} from '@/entities/building/api/buildingKeys';
 import {useDownloadBuilding} from '@/entities/building/api/buildingQueries';
 import {stopListKeys} from '@/entities/stop-list/api/stopListKeys';
+import {i18n} from '@/shared/i18n/i18n';
+import {useToast} from '@/shared/ui/Toast';
 
 import {downloadBuildings, type DownloadResult} from './downloadBuildings';
 import type {PlannedBuilding} from './planDownload';
@@ -23,7 +25,16 @@ export function useListDownload(): ListDownload {
   const download = useDownloadBuilding();
   const controller = useRef<AbortController>(null);
   const [finishedCount, setFinishedCount] = useState(0);
-  useEffect(() => () => controller.current?.abort(), []);
+  const {showToast} = useToast();
+  useEffect(
+    () => () => {
+      if (controller.current?.signal.aborted === false) {
+        controller.current.abort();
+        showToast({message: i18n.t('stopLists:download.interrupted')});
+      }
+    },
+    [showToast],
+  );
 
   const mutation = useMutation({
     mutationFn(buildings: PlannedBuilding[]) {
@@ -36,6 +47,7 @@ export function useListDownload(): ListDownload {
       });
     },
     onSettled() {
+      controller.current = null;
       for (const queryKey of [
         stopListKeys.all,
         buildingKeys.lookups,

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {formatStopAddress} from '@/entities/stop-list/model/formatStop';
 import {findNextStop} from '@/entities/stop-list/model/stopSelectors';
 import {useStopListActions} from '@/entities/stop-list/model/useStopListActions';
 import {useStopListStore} from '@/entities/stop-list/model/useStopListStore';
@@ -37,21 +38,34 @@ export function useStopCommands(listId: string, stopId: string): StopCommands {
       }
     }
 
-    return {
-      deliver(otherStopIds = []) {
-        const stopIds = [stopId, ...otherStopIds];
-        if (actions.deliverStops(listId, stopIds)) {
-          showToast({
-            message: i18n.t('stopLists:stop.delivered', {
-              count: stopIds.length,
+    function deliver(otherStopIds: string[] = []): void {
+      const previous = getStops()[getIndex(stopId)];
+      const stopIds = [stopId, ...otherStopIds];
+      if (!previous || !actions.deliverStops(listId, stopIds)) {
+        return;
+      }
+      // Only a pending stop is delivered together with others.
+      const {status, skipReason} = previous;
+      showToast({
+        message: i18n.t('stopLists:stop.delivered', {
+          count: stopIds.length,
+          address: formatStopAddress(previous).title,
+        }),
+        action: {
+          label: i18n.t('actions.undo'),
+          onPress: () =>
+            actions.changeList(listId, {
+              kind: 'setStatus',
+              stopIds,
+              status,
+              skipReason,
             }),
-            action: {
-              label: i18n.t('actions.undo'),
-              onPress: () => actions.reopenStops(listId, stopIds),
-            },
-          });
-        }
-      },
+        },
+      });
+    }
+
+    return {
+      deliver,
       reopen: () => actions.reopenStops(listId, [stopId]),
       moveBy: offset => moveTo(getIndex(stopId) + offset),
       moveToNext: () => moveTo(getIndex(findNextStop(getStops())?.id)),

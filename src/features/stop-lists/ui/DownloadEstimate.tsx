@@ -1,4 +1,3 @@
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Download from 'lucide-react-native/icons/download';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -6,7 +5,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/ui/Button';
-import {Text} from '@/components/ui/Text';
 import {useUnlockQuota} from '@/entities/building/api/buildingQueries';
 import {splitAddress} from '@/entities/building/model/splitAddress';
 import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
@@ -59,6 +57,14 @@ export function DownloadEstimate({
     );
   }
 
+  function describeContents(): string {
+    const exclusions = [
+      savedCount > 0 && t('download.savedCount', {count: savedCount}),
+      noDataCount > 0 && t('download.noDataCount', {count: noDataCount}),
+    ];
+    return exclusions.filter(Boolean).join('\n') || t('download.contents');
+  }
+
   function describeQuota(): string | null {
     if (remaining === undefined) {
       return null;
@@ -77,17 +83,12 @@ export function DownloadEstimate({
 
   return (
     <>
-      <Text className="-mt-2 text-muted">{t('download.intro')}</Text>
       <RowGroup>
         <ListRow
           icon={Download}
           tone="brand"
           title={t('download.buildingCount', {count: buildings.length})}
-          subtitle={
-            savedCount > 0
-              ? t('download.savedCount', {count: savedCount})
-              : null
-          }
+          subtitle={describeContents()}
         />
         <ListRow
           icon={LockOpen}
@@ -95,13 +96,6 @@ export function DownloadEstimate({
           title={t('download.cost', {count: unlockCount})}
           subtitle={describeQuota()}
         />
-        {noDataCount > 0 && (
-          <ListRow
-            icon={CircleDashed}
-            title={t('download.noDataCount', {count: noDataCount})}
-            subtitle={t('download.noDataHint')}
-          />
-        )}
         {neighbourStops.length > 0 && (
           <SwitchRow
             title={t('download.neighbours')}

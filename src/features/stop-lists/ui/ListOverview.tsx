@@ -6,11 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
+import {Icon} from '@/components/ui/Icon';
 import {ProgressBar} from '@/components/ui/ProgressBar';
+import {Text} from '@/components/ui/Text';
 import {useOfflineBuildingIds} from '@/entities/building/model/useCachedBuildings';
 import {formatProgress} from '@/entities/stop-list/model/formatStop';
 import {getPendingCount} from '@/entities/stop-list/model/stopSelectors';
 import {useStopLists} from '@/entities/stop-list/model/useStopListStore';
+import {useIsOnline} from '@/shared/lib/useIsOnline';
 import {Notice} from '@/shared/ui/Notice';
 
 import {planDownload} from '../model/planDownload';
@@ -26,6 +29,7 @@ export function ListOverview({
 }: ListOverviewProps): ReactElement | null {
   const {t} = useTranslation('stopLists');
   const offlineIds = useOfflineBuildingIds();
+  const isOnline = useIsOnline();
   const list = useStopLists(lists => lists.get(listId));
   if (!list?.stops) {
     return null;
@@ -41,18 +45,27 @@ export function ListOverview({
         value={list.stopCount - pendingCount}
         max={list.stopCount}
       />
-      {pendingCount === 0 ? (
+      {pendingCount === 0 && (
         <Notice
           tone="success"
           icon={Flag}
           title={t('list.finishedTitle')}
           message={t('list.finishedMessage')}
         />
-      ) : (
+      )}
+      {isReady && (
+        <View className="flex-row items-center gap-2">
+          <Icon icon={CloudCheck} color="success" size={20} />
+          <Text variant="caption" className="flex-1 font-bold text-success">
+            {t('download.ready')}
+          </Text>
+        </View>
+      )}
+      {isOnline && buildings.length > 0 && (
         <Button
           variant="secondary"
-          icon={isReady ? CloudCheck : Download}
-          label={isReady ? t('download.ready') : t('download.title')}
+          icon={Download}
+          label={t('download.title')}
           onPress={onDownload}
         />
       )}

@@ -101,7 +101,40 @@ export function StopActions({
         {stop.skipReason ? <Text>{stop.skipReason}</Text> : null}
         {stop.note ? <StopNote note={stop.note} /> : null}
       </View>
-      <View className="gap-2">
+      <ActionRow
+        actions={[
+          {
+            label: stop.note ? t('stop.editNote') : t('stop.addNote'),
+            icon: StickyNote,
+            onPress: () => openSheet({name: 'note', stopId: stop.id}),
+          },
+          {
+            label: t('stop.delete'),
+            icon: Trash,
+            variant: 'danger',
+            onPress: closeAnd(commands.remove),
+          },
+          {
+            label: t('stop.moveUp'),
+            icon: ArrowUp,
+            isDisabled: position === 1,
+            onPress: () => commands.moveBy(-1),
+          },
+          {
+            label: t('stop.moveDown'),
+            icon: ArrowDown,
+            isDisabled: position === stopCount,
+            onPress: () => commands.moveBy(1),
+          },
+          isPending &&
+            !isNext && {
+              label: t('stop.moveNext'),
+              icon: ArrowUpToLine,
+              onPress: closeAnd(commands.moveToNext),
+            },
+        ]}
+      />
+      <View className="gap-2 border-t border-border pt-4">
         <ActionRow
           actions={[
             isPending && {
@@ -130,50 +163,17 @@ export function StopActions({
             onPress={closeAnd(() => commands.deliver(adjacentStopIds))}
           />
         )}
-        <ActionRow
-          actions={[
-            {
-              label: t('stop.moveUp'),
-              icon: ArrowUp,
-              isDisabled: position === 1,
-              onPress: () => commands.moveBy(-1),
-            },
-            {
-              label: t('stop.moveDown'),
-              icon: ArrowDown,
-              isDisabled: position === stopCount,
-              onPress: () => commands.moveBy(1),
-            },
-            isPending &&
-              !isNext && {
-                label: t('stop.moveNext'),
-                icon: ArrowUpToLine,
-                onPress: closeAnd(commands.moveToNext),
-              },
-            {
-              label: stop.note ? t('stop.editNote') : t('stop.addNote'),
-              icon: StickyNote,
-              onPress: () => openSheet({name: 'note', stopId: stop.id}),
-            },
-            {
-              label: t('stop.delete'),
-              icon: Trash,
-              variant: 'danger',
-              onPress: closeAnd(commands.remove),
-            },
-          ]}
+        <Button
+          icon={DoorOpen}
+          label={t('stop.open')}
+          onPress={closeAnd(() =>
+            navigation.navigate(
+              'AddressDetail',
+              getStopRouteParams(list.id, stop),
+            ),
+          )}
         />
       </View>
-      <Button
-        icon={DoorOpen}
-        label={t('stop.open')}
-        onPress={closeAnd(() =>
-          navigation.navigate(
-            'AddressDetail',
-            getStopRouteParams(list.id, stop),
-          ),
-        )}
-      />
     </>
   );
 }

@@ -14,7 +14,8 @@ import {useTheme} from '@/shared/theme/ThemeProvider';
 import {useStopCommands} from '../model/useStopCommands';
 import type {ListSheet} from '../model/useStopListScreen';
 import {useStopRow} from '../model/useStopRow';
-import {StopRowContent} from './StopRowContent';
+import {FinishedStopContent} from './FinishedStopContent';
+import {PendingStopContent} from './PendingStopContent';
 import {SwipeToDelete} from './SwipeToDelete';
 
 interface StopRowProps {
@@ -72,7 +73,11 @@ export const StopRow = memo(function StopRowView({
               }
               onPress={() => openSheet({name: 'stop', stopId})}
               className="min-h-[72px] flex-1 flex-row gap-3 py-3 pl-3 active:opacity-60">
-              <StopRowContent {...row} />
+              {stop.status === 'pending' ? (
+                <PendingStopContent {...row} />
+              ) : (
+                <FinishedStopContent {...row} />
+              )}
             </Pressable>
             <Pressable
               role="button"
@@ -80,7 +85,9 @@ export const StopRow = memo(function StopRowView({
                 address: formatStopAddress(stop).title,
               })}
               onPressIn={startDrag}
-              onAccessibilityTap={() => openSheet({name: 'stop', stopId})}
+              // A screen reader cannot drag, so it gets the sheet's move buttons.
+              accessibilityActions={[{name: 'activate'}]}
+              onAccessibilityAction={() => openSheet({name: 'stop', stopId})}
               className="w-12 touch-none items-center justify-center active:opacity-60">
               <Icon icon={GripVertical} color="muted" />
             </Pressable>

@@ -2,13 +2,12 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {memo, useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import DraggableFlatList, {
-  type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 
 import {Button} from '@/components/ui/Button';
-import {useStopListActions} from '@/entities/stop-list/model/useStopListActions';
 
+import {useSaveDraggedOrder} from '../model/useSaveDraggedOrder';
 import type {ListSheet} from '../model/useStopListScreen';
 import {useVisibleStops} from '../model/useVisibleStops';
 import {ListOverview} from './ListOverview';
@@ -27,8 +26,8 @@ export const StopRows = memo(function StopRowsView({
   openSheet,
 }: StopRowsProps): ReactElement {
   const {t} = useTranslation('stopLists');
-  const {changeList} = useStopListActions();
   const {stopIds, collapsedCount, showAll} = useVisibleStops(listId);
+  const saveOrder = useSaveDraggedOrder(listId, stopIds);
 
   const renderItem = useCallback(
     ({item, drag, isActive}: RenderItemParams<string>) => (
@@ -42,12 +41,6 @@ export const StopRows = memo(function StopRowsView({
     ),
     [listId, openSheet],
   );
-
-  function saveOrder({data, from, to}: DragEndParams<string>): void {
-    if (from !== to) {
-      changeList(listId, {kind: 'reorderStops', stopIds: data});
-    }
-  }
 
   return (
     <DraggableFlatList

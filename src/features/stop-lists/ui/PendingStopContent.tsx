@@ -11,13 +11,12 @@ import type {StopRowModel} from '../model/useStopRow';
 import {NeighbourCaption} from './NeighbourCaption';
 import {StopNumber} from './StopNumber';
 
-export function StopRowContent({
+export function PendingStopContent({
   stop,
   position,
   isNext,
 }: StopRowModel): ReactElement {
   const {title, subtitle} = formatStopAddress(stop);
-  const isPending = stop.status === 'pending';
 
   return (
     <>
@@ -27,21 +26,16 @@ export function StopRowContent({
           <Text
             variant={isNext ? 'heading' : 'strong'}
             numberOfLines={3}
-            className={isPending ? 'font-bold text-content' : 'text-muted'}>
+            className="font-bold">
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          {isPending && <NeighbourCaption address={stop.directionsAddress} />}
+          <NeighbourCaption address={stop.directionsAddress} />
         </View>
         {stop.note ? <StopNote note={stop.note} numberOfLines={2} /> : null}
         <View className="flex-row flex-wrap items-center gap-1.5">
           <StopStatusBadge stop={stop} isNext={isNext} />
-          {isPending && <StopAvailability stop={stop} />}
-          {stop.skipReason ? (
-            <Text variant="caption" numberOfLines={2} className="shrink">
-              {stop.skipReason}
-            </Text>
-          ) : null}
+          <StopAvailability stop={stop} />
         </View>
       </View>
     </>
