@@ -45,7 +45,6 @@ export function StopSheets(props: ListSheetsProps): ReactElement {
         title={title}>
         <TextForm
           multiline
-          autoFocus
           label={t('stop.note')}
           placeholder={t('stop.notePlaceholder')}
           initialText={selected?.stop.note ?? ''}
