@@ -169,3 +169,18 @@ test('a path prefix of the API goes into the socket’s path', () => {
     {url: 'https://example.com:8443', options: {path: '/api/socket.io', auth}},
   ]);
 });
+
+test('a burst of events refetches once at its start and once after it', async () => {
+  const app = new TestApp();
+  await app.start();
+  await advanceTime(100);
+  const earlierCount = app.api.findRequests(/^get \/lists$/).length;
+
+  for (let count = 0; count < 50; count++) {
+    emitLiveUpdate('stop_list', 'list');
+    await advanceTime(10);
+  }
+  await advanceTime(3000);
+
+  expect(app.api.findRequests(/^get \/lists$/)).toHaveLength(earlierCount + 2);
+});

@@ -11,6 +11,8 @@ import {contributionKeys} from '@/entities/contribution/api/contributionKeys';
 import {accountQueryKey} from '@/entities/session/api/accountApi';
 import {stopListKeys} from '@/entities/stop-list/api/stopListKeys';
 
+import {createThrottledInvalidator} from './createThrottledInvalidator';
+
 const RETRY_AFTER_REFUSAL_MS = 15_000;
 const MAX_RECONNECTION_DELAY_MS = 30_000;
 
@@ -55,6 +57,7 @@ export function connectLiveUpdates({
     forceNew: true,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
+  const invalidator = createThrottledInvalidator(queryClient);
   let mayHaveMissedEvents = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -74,9 +77,7 @@ export function connectLiveUpdates({
 
   for (const [event, getQueryKeys] of Object.entries(getQueryKeysByEvent)) {
     socket.on(event, ({id}: {id: string}) =>
-      getQueryKeys(id).forEach(queryKey =>
-        queryClient.invalidateQueries({queryKey}),
-      ),
+      getQueryKeys(id).forEach(invalidator.invalidate),
     );
   }
   socket.on('building', ({id}: {id: string}) => onBuildingChange(id));
@@ -111,6 +112,7 @@ export function connectLiveUpdates({
     unsubscribeFromFocus();
     unsubscribeFromConnectivity();
     clearTimeout(retryTimer);
+    invalidator.stop();
     socket.disconnect();
   };
 }

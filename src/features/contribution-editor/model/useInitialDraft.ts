@@ -61,7 +61,11 @@ function useAddressSource(address: AddressReference | undefined): DraftSource {
       return undefined;
     }
     if (building.data) {
-      return createBuildingDraft(building.data);
+      // Directions that expired on the phone must load again before they are edited.
+      const {status, directions} = building.data;
+      return status === 'available' && !directions
+        ? undefined
+        : createBuildingDraft(building.data);
     }
     // Offline, a new building can still be entered, but existing directions cannot be edited.
     const hasDirections =

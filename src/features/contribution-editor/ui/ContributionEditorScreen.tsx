@@ -6,6 +6,7 @@ import {ErrorState} from '@/shared/ui/ErrorState';
 import {Screen} from '@/shared/ui/Screen';
 import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 
+import {useCloseOtherEditors} from '../model/useCloseOtherEditors';
 import {useInitialDraft, type EditorParams} from '../model/useInitialDraft';
 import {DraftEditor} from './DraftEditor';
 import {StartPage} from './StartPage';
@@ -23,6 +24,7 @@ export function ContributionEditorScreen({
 function DraftLoader({params}: {params: EditorParams}): ReactElement {
   const {t} = useTranslation('contributionEditor');
   const {draft, isError, error, retry} = useInitialDraft(params);
+  useCloseOtherEditors();
 
   return draft ? (
     <DraftEditor initialDraft={draft} />
