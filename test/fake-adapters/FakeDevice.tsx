@@ -20,7 +20,9 @@ import {FakeFiles, FakeKeyValueStorage, FakeSecureStorage} from './storage';
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
-  return () => void listeners.delete(listener);
+  return () => {
+    listeners.delete(listener);
+  };
 }
 
 function createImage(uri: string): LocalImage {
@@ -169,7 +171,9 @@ export class FakeDevice {
         platform: 'android',
         canOpenUrl: async url =>
           this.installedSchemes.some(scheme => url.startsWith(`${scheme}:`)),
-        openUrl: async url => void this.openedUrls.push(url),
+        openUrl: async url => {
+          this.openedUrls.push(url);
+        },
       },
     };
   }

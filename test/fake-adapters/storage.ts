@@ -13,7 +13,9 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   isFull = false;
 
   get = (key: string) => this.values.get(key);
-  remove = (key: string) => void this.values.delete(key);
+  remove = (key: string) => {
+    this.values.delete(key);
+  };
   getKeys = () => [...this.values.keys()];
   set = (key: string, value: string) => {
     if (this.isFull) {
@@ -27,8 +29,12 @@ export class FakeSecureStorage implements SecureStorage {
   readonly values = new Map<string, string>();
 
   get = async (key: string) => this.values.get(key) ?? null;
-  set = async (key: string, value: string) => void this.values.set(key, value);
-  remove = async (key: string) => void this.values.delete(key);
+  set = async (key: string, value: string) => {
+    this.values.set(key, value);
+  };
+  remove = async (key: string) => {
+    this.values.delete(key);
+  };
 }
 
 export class FakeFiles implements FileStorage {
@@ -61,8 +67,9 @@ export class FakeFiles implements FileStorage {
     };
   };
 
-  copy = async (sourceUri: string, path: string) =>
-    void this.sources.set(path, sourceUri);
+  copy = async (sourceUri: string, path: string) => {
+    this.sources.set(path, sourceUri);
+  };
 
   getUri = async (path: string) =>
     this.sources.has(path) ? `file:///${path}` : null;

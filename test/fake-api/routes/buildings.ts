@@ -14,13 +14,7 @@ export function toBuilding(
   caller: Caller,
   building: FakeBuilding,
 ): Schemas['Building'] {
-  const {
-    organizationId: _organizationId,
-    neighbourId,
-    directions,
-    isRequested = false,
-    ...fields
-  } = building;
+  const {neighbourId, directions, isRequested = false} = building;
   const source = directions
     ? building
     : database.buildings.find(({id}) => id === neighbourId);
@@ -34,7 +28,16 @@ export function toBuilding(
   const ownDirections = directions ?? {markers: [], steps: []};
 
   return {
-    ...fields,
+    id: building.id,
+    formattedAddress: building.formattedAddress,
+    street: building.street,
+    houseNumber: building.houseNumber,
+    postcode: building.postcode,
+    city: building.city,
+    lat: building.lat,
+    lng: building.lng,
+    version: building.version,
+    lastVerifiedAt: building.lastVerifiedAt,
     isRequested,
     status: directions ? 'available' : 'draft',
     availability: source ? (isReadable ? 'unlocked' : 'available') : 'no_data',

@@ -48,7 +48,7 @@ export function NoteSheet({
   }
 
   return (
-    <Sheet isForm isOpen={isOpen} onClose={onClose} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <NoteForm
         {...formProps}
         initialNote={unsentNote}
