@@ -68,7 +68,7 @@ def create_app(
 
 def build_flask_config(settings: Settings) -> dict[str, Any]:
     return {
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        # Without SECRET_KEY, Flask opens no cookie session. Tokens use the key in `settings`.
         "SESSION_PROTECTION": None,
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
