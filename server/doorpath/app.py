@@ -18,6 +18,7 @@ from doorpath.errors import register_error_handlers
 from doorpath.extensions import login_manager, migrate
 from doorpath.logs import configure_logging, register_request_logging
 from doorpath.mail import mail
+from doorpath.pool import ping_idle_connections
 from doorpath.rate_limits import limiter
 from doorpath.realtime.server import init_realtime
 from doorpath.routing import apply_route_options
@@ -49,6 +50,8 @@ def create_app(
     app.after_request(add_security_headers)
 
     db.init_app(app)
+    with app.app_context():
+        ping_idle_connections(db.engine)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
     limiter.init_app(app)
@@ -73,7 +76,6 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_pre_ping": True,
             "pool_size": settings.database_pool_size,
             "pool_timeout": 10,
             "hide_parameters": True,
