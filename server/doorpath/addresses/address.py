@@ -3,25 +3,18 @@
 import math
 from typing import NamedTuple
 
+from doorpath.addresses.cities import is_same_city
 from doorpath.addresses.normalization import (
     normalize_city,
     normalize_house_number,
     normalize_postcode,
     normalize_street,
 )
-from doorpath.addresses.vocabulary import (
-    CITY_FIRST_COUNTRIES,
-    LONG_CITY_NAMES,
-    NUMBER_FIRST_COUNTRIES,
-    OTHER_CITY_WORDS,
-)
+from doorpath.addresses.vocabulary import CITY_FIRST_COUNTRIES, NUMBER_FIRST_COUNTRIES
 
 METERS_PER_DEGREE = 111_195
 IDENTITY_RADIUS_METERS = 200
 MIN_POSTCODE_PREFIX_LENGTH = 3
-
-_OTHER_CITY_KEYS = frozenset(map(normalize_city, OTHER_CITY_WORDS))
-_LONG_CITY_KEYS = tuple(map(normalize_city, LONG_CITY_NAMES))
 
 
 class Position(NamedTuple):
@@ -81,15 +74,6 @@ def is_same_postcode(first_key: str, second_key: str) -> bool:
     shorter, longer = sorted((first_key, second_key), key=len)
     is_prefix = len(shorter) >= MIN_POSTCODE_PREFIX_LENGTH and longer.startswith(shorter)
     return is_prefix or shorter == longer
-
-
-def is_same_city(first_key: str, second_key: str) -> bool:
-    """Compare city keys. "Krems" is "Krems an der Donau", but "Miami" is not "Miami Beach"."""
-    shorter, longer = sorted((first_key, second_key), key=len)
-    if longer.startswith(f"{shorter} "):
-        next_word = longer.removeprefix(f"{shorter} ").partition(" ")[0]
-        return next_word not in _OTHER_CITY_KEYS or longer.startswith(_LONG_CITY_KEYS)
-    return shorter.replace(" ", "") == longer.replace(" ", "")
 
 
 def localities_agree(first: Address, second: Address) -> bool:

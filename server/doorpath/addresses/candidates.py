@@ -16,7 +16,6 @@ from sqlalchemy import (
     any_,
     bindparam,
     case,
-    exists,
     func,
     literal_column,
     or_,
@@ -52,6 +51,7 @@ UNNAMED_LOCALITY_COST = 2
 OTHER_NUMBER_COST = 4
 
 _ORGANIZATION_ID = bindparam("organization_id", type_=Uuid)
+_EMPTY_KEY = literal_column("''", Text)
 _END_OF_RANGE = literal_column(f"'{MAX_CHARACTER}'", Text)
 _END_OF_NUMBER_RANGE = literal_column("'0'", Text)
 # OFFSET keeps a lateral subquery an index lookup per row, whatever the table statistics say.
@@ -125,7 +125,7 @@ def _select_sections(*, by_postcode: bool, limit: int) -> Subquery:
     if by_postcode:
         matching = (
             matching.where(_has_prefix(section.postcode_key, lookups.c.key))
-            .where(section.postcode_key != literal_column("''"))
+            .where(section.postcode_key != _EMPTY_KEY)
             .order_by(section.postcode_key)
             .limit(inline_number(MAX_SECTIONS))
         )
@@ -186,15 +186,20 @@ def _build_building_query(*, by_postcode: bool, by_number: bool) -> AnySelect:
     )
 
 
-def _build_exact_query() -> AnySelect:
-    lookups = build_record_set("lookups", street_key=Text, number_key=Text)
+def _build_exact_query(*, by_postcode: bool) -> AnySelect:
+    lookups = build_record_set("lookups", key=Text, number_key=Text)
     sections = StreetSection.__table__.alias("s")
+    has_key = (
+        and_(sections.c.postcode_key == lookups.c.key, sections.c.postcode_key != _EMPTY_KEY)
+        if by_postcode
+        else sections.c.street_key == lookups.c.key
+    )
     records = (
         _select_records(sections)
         .join_from(sections, _BUILDING)
         .where(
             sections.c.organization_id == _ORGANIZATION_ID,
-            sections.c.street_key == lookups.c.street_key,
+            has_key,
             _BUILDING.number_key == lookups.c.number_key,
         )
         .offset(_NESTED_LOOP_OFFSET)
@@ -224,22 +229,31 @@ def _build_street_name_query() -> AnySelect:
     )
 
 
+def _build_city_query() -> AnySelect:
+    lookups = build_record_set("lookups", first_key=Text, last_key=Text)
+    sections = (
+        select(StreetSection.city_key)
+        .where(
+            StreetSection.organization_id == _ORGANIZATION_ID,
+            StreetSection.city_key.between(lookups.c.first_key, lookups.c.last_key),
+        )
+        .order_by(StreetSection.city_key)
+        .limit(inline_number(1))
+        .lateral("sections")
+    )
+    return select(lookups.c.first_key).select_from(lookups.join(sections, true()))
+
+
 _BUILDING_QUERIES = {
     (by_postcode, by_number): _build_building_query(by_postcode=by_postcode, by_number=by_number)
     for by_postcode in (False, True)
     for by_number in (False, True)
 }
-_EXACT_QUERY = _build_exact_query()
+_EXACT_QUERIES = {
+    by_postcode: _build_exact_query(by_postcode=by_postcode) for by_postcode in (False, True)
+}
 _STREET_NAME_QUERY = _build_street_name_query()
-_CITIES = build_record_set("cities", city_key=Text)
-_CITY_QUERY = select(_CITIES.c.city_key).where(
-    exists()
-    .where(
-        StreetSection.organization_id == _ORGANIZATION_ID,
-        StreetSection.city_key == _CITIES.c.city_key,
-    )
-    .correlate(_CITIES)
-)
+_CITY_QUERY = _build_city_query()
 
 
 def _fetch_rows(query: AnySelect, member: Member, **parameters: object) -> Sequence[AnyRow]:
@@ -270,10 +284,15 @@ def fetch_buildings(
     )
 
 
-def fetch_exact_buildings(member: Member, keys: Iterable[tuple[str, str]]) -> Sequence[AnyRow]:
-    """Fetch every building that has one of the (street key, number key) pairs."""
-    lookups = [{"street_key": street, "number_key": number} for street, number in keys]
-    return _fetch_rows(_EXACT_QUERY, member, lookups=lookups)
+def fetch_exact_buildings(
+    member: Member, keys: Iterable[tuple[str, str]], by_postcode: bool = False
+) -> Sequence[AnyRow]:
+    """Fetch every building that has one of the (street key, number key) pairs.
+
+    With `by_postcode`, the first key of each pair is a postcode key instead.
+    """
+    lookups = [{"key": key, "number_key": number_key} for key, number_key in keys]
+    return _fetch_rows(_EXACT_QUERIES[by_postcode], member, lookups=lookups) if lookups else []
 
 
 def fetch_street_names(
@@ -289,6 +308,12 @@ def fetch_street_names(
 
 
 def fetch_known_cities(member: Member, city_keys: Iterable[str]) -> frozenset[str]:
-    """Return those of `city_keys` in which the organization has addresses."""
-    rows = _fetch_rows(_CITY_QUERY, member, cities=[{"city_key": key} for key in city_keys])
-    return frozenset(city_key for (city_key,) in rows)
+    """Return those of `city_keys` in which the organization has addresses.
+
+    A key that ends in a space stands for any longer name that starts with it.
+    """
+    lookups = [
+        {"first_key": key, "last_key": key + MAX_CHARACTER if key.endswith(" ") else key}
+        for key in city_keys
+    ]
+    return frozenset(key for (key,) in _fetch_rows(_CITY_QUERY, member, lookups=lookups))

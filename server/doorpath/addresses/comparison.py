@@ -3,9 +3,10 @@
 from enum import IntEnum
 from typing import NamedTuple
 
+from doorpath.addresses.cities import get_city_aliases
 from doorpath.addresses.house_numbers import HouseNumber
 from doorpath.addresses.locality import LocalityFit, TypedLocality, compare_locality, is_city_named
-from doorpath.addresses.normalization import Token, Word
+from doorpath.addresses.normalization import Token, Word, get_city_word
 from doorpath.addresses.parser import ParsedAddress, Reading
 from doorpath.addresses.sql import AnyRow
 from doorpath.addresses.units import is_unit_listed
@@ -74,13 +75,14 @@ def _check_street_start(reading: Reading, names_city: bool) -> Boundary:
     if not reading.has_adjacent_leading or not reading.layout.is_street_first:
         return Boundary.CLEAR
     previous = reading.leading[-1]
-    if previous.word.folded in LEGAL_FORMS or names_city:
+    if previous.word.folded in LEGAL_FORMS or names_city or reading.street[0].is_set_apart:
         return Boundary.CLEAR
     is_hyphenated = reading.street[0].separator == "-"
     # As for the record "2e Hugostraat 5" and the text "1e Hugostraat 5".
     first, second, *_ = reading.leading + reading.street
     is_ordinal = len(reading.leading) <= 2 and first.is_number and not second.separator
-    is_inside_name = is_hyphenated or is_ordinal or previous.word.is_generic
+    is_number_word = not previous.is_number and previous.word.canonical.isdigit()
+    is_inside_name = is_hyphenated or is_ordinal or is_number_word or previous.word.is_generic
     return Boundary.INSIDE_NAME if is_inside_name else Boundary.UNCLEAR
 
 
@@ -104,6 +106,8 @@ def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
     dropped_words += [token.word for token in dropped[-1:]]
     if following.separator == "-" or any(map(_ends_street_name, dropped_words[:1])):
         return Boundary.INSIDE_NAME
+    if following.is_set_apart:
+        return Boundary.CLEAR
     words = [token.word for token in reading.street]
     is_complete = _ends_street_name(words[-1]) and any(word.is_street_type for word in words)
     if is_complete and not following.is_number and following.word.canonical != "st":
@@ -116,8 +120,11 @@ def _check_boundary(reading: Reading, locality: TypedLocality, city_key: str) ->
     if not reading.leading and not reading.trailing:
         return Boundary.CLEAR
     city_words = city_key.split() if is_city_named(locality, city_key) else [""]
-    city_precedes = bool(reading.leading) and reading.leading[-1].word.canonical == city_words[-1]
-    city_follows = bool(reading.trailing) and reading.trailing[0].word.canonical == city_words[0]
+    names = {city_key, *get_city_aliases(city_key)} if city_words[0] else set()
+    city_precedes = bool(reading.leading) and get_city_word(reading.leading[-1]) == city_words[-1]
+    city_follows = bool(reading.trailing) and any(
+        name.partition(" ")[0] == get_city_word(reading.trailing[0]) for name in names
+    )
     return max(
         _check_street_start(reading, city_precedes), _check_street_end(reading, city_follows)
     )

@@ -6,6 +6,7 @@ from typing import NamedTuple
 from doorpath.addresses.normalization import CANONICAL_NUMBER_SUFFIXES, Token, build_number_key
 from doorpath.addresses.vocabulary import (
     BLOCK_SUFFIXES,
+    ROMAN_FLOORS,
     UNIT_AFTER_SLASH_COUNTRIES,
     UNIT_BEFORE_SLASH_COUNTRIES,
 )
@@ -15,6 +16,7 @@ MAX_NUMBER_DIGITS = 6
 MAX_SUFFIX_LENGTH = 4
 
 _ATTACHING_SEPARATORS = frozenset({"", "-", "/", ";"})
+_INITIALS_PATTERN = re.compile(r"[A-Z]\.-?[A-Z]\.", re.IGNORECASE)
 _SPLIT_POSTCODE_PATTERN = re.compile(r"\d{3} \d{2}\b|\d{2}-\d{3}\b|\d{4}-\d{3}\b")
 
 
@@ -58,8 +60,12 @@ def _continues_number(text: str, previous: Token, token: Token) -> bool:
             return value in BLOCK_SUFFIXES
         is_elided = text.startswith(("'", "’"), token.end)
         is_lettered_block = len(value) == 2 and value.startswith("к")  # "21 кБ"
-        is_letter = len(value) == 1 and not is_elided
-        return is_letter or is_lettered_block or value in CANONICAL_NUMBER_SUFFIXES
+        is_initial = text.startswith(".", token.end) and (
+            token.is_set_apart or _INITIALS_PATTERN.match(text, token.start) is not None
+        )
+        is_letter = len(value) == 1 and not is_elided and not is_initial
+        is_floor = value in ROMAN_FLOORS
+        return is_letter or is_floor or is_lettered_block or value in CANONICAL_NUMBER_SUFFIXES
     if _SPLIT_POSTCODE_PATTERN.match(text, token.start):
         return False
     if token.separator == ", " and text.startswith(" ", token.end):

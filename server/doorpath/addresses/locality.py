@@ -1,14 +1,28 @@
 """The locality in typed text, and how it compares with the locality of a record."""
 
 import re
+from collections.abc import Callable, Iterator, Sequence
 from enum import IntEnum
 from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
-from doorpath.addresses.address import is_same_city, is_same_postcode
-from doorpath.addresses.normalization import Token, normalize_postcode
+from doorpath.addresses.address import is_same_postcode
+from doorpath.addresses.cities import (
+    get_base_name,
+    get_city_aliases,
+    has_same_qualifier,
+    is_same_city,
+)
+from doorpath.addresses.normalization import (
+    Token,
+    get_city_word,
+    is_abbreviation,
+    normalize_postcode,
+)
 from doorpath.addresses.parser import ALPHANUMERIC_POSTCODE, ParsedAddress, Reading
+from doorpath.addresses.recipients import find_recipients, remove_recipient
+from doorpath.addresses.vocabulary import CITY_MARKERS
 
 MAX_CITY_WORDS = 5
 MIN_TYPO_CITY_LENGTH = 5
@@ -24,7 +38,8 @@ _POSTCODE_PATTERN = re.compile(
 )
 _DISTRICT_PATTERN = re.compile(r"\b[a-z]{1,2}\d[a-z\d]?$", re.IGNORECASE)
 _BRITISH_POSTCODE_KEY_PATTERN = re.compile(r"(([a-z]{1,2}\d{1,2})[a-z]?)\d[a-z]{2}")
-_COUNTRY_WORDS = frozenset({"usa"})
+_CONTRACTION_PATTERN = re.compile(r"[a-z][^aeiouy ]{2,}")
+_REGION_CODES = frozenset({"usa", "nsw", "qld"})
 
 
 class LocalityFit(IntEnum):
@@ -34,7 +49,7 @@ class LocalityFit(IntEnum):
     COMPATIBLE = 1
     """One of the two is blank."""
     APPROXIMATE = 2
-    """Only one of postcode and city agrees, or the city is misspelled or unfinished."""
+    """Only one of postcode and city agrees, or the city is misspelled or shortened."""
     DIFFERENT = 3
 
 
@@ -66,31 +81,70 @@ def _find_district_key(text: str, tokens: list[Token]) -> str:
     return match[0].lower() if match else ""
 
 
-def _list_phrases(tokens: list[Token]) -> set[str]:
-    """Return the runs of words that start a segment: "York" is no phrase of "New York"."""
-    phrases = set()
+def _list_segments(tokens: list[Token]) -> Iterator[list[str]]:
+    """Yield the first words of each segment. A gap in `tokens` also starts one."""
     for start, first in enumerate(tokens):
-        is_adjacent = start > 0 and "," not in first.separator
+        is_adjacent = start > 0 and "," not in first.separator and " - " not in first.separator
         if is_adjacent and first.start - tokens[start - 1].end == len(first.separator):
             continue
-        words: list[str] = []
-        for token in tokens[start : start + MAX_CITY_WORDS]:
-            if words and "," in token.separator:
+        words = [get_city_word(first)]
+        for token in tokens[start + 1 : start + MAX_CITY_WORDS]:
+            if "," in token.separator:
                 break
-            words.append(token.word.canonical)
-            phrases.add(" ".join(words))
+            words.append(get_city_word(token))
+        yield words
+
+
+def _list_phrases(tokens: list[Token]) -> set[str]:
+    """Return the runs of words that start a segment: "York" is no phrase of "New York"."""
+    phrases: set[str] = set()
+    for words in _list_segments(tokens):
+        phrases.update(" ".join(words[:length]) for length in range(1, len(words) + 1))
+        phrases |= get_city_aliases(" ".join(words))
     return phrases
+
+
+def _list_city_lookups(tokens: list[Token]) -> set[str]:
+    """Return the arguments of `fetch_known_cities` that tell whether `tokens` name a city."""
+    base_names = (get_base_name(" ".join(words)) for words in _list_segments(tokens))
+    return _list_phrases(tokens) | {f"{name} " for name in base_names if name}
 
 
 def _select_words(tokens: list[Token], postcode: re.Match[str] | None) -> list[Token]:
     start, end = postcode.span() if postcode else (0, 0)
-    return [token for token in tokens if not token.is_number and not start <= token.start < end]
+    return [
+        token
+        for token in tokens
+        if not (token.is_number or start <= token.start < end or token.word.folded in CITY_MARKERS)
+    ]
 
 
-def list_leading_phrases(parsed: ParsedAddress) -> set[str]:
-    """Return the phrases before the address, which only stored cities tell from a company."""
-    leading = parsed.readings[0].leading if parsed.readings else []
-    return _list_phrases(_select_words(leading, None))
+def _list_recipient_lookups(recipient: list[Token]) -> set[str]:
+    words = _select_words(recipient, None)
+    return _list_phrases(words) | {" ".join(map(get_city_word, words)) + " "}
+
+
+def separate_cities(
+    addresses: Sequence[ParsedAddress], fetch_cities: Callable[[set[str]], frozenset[str]]
+) -> frozenset[str]:
+    """Decide by the stored cities whether the words around each address are a city or a name.
+
+    Removes the recipients after each address, and returns `known_cities` for `read_locality`.
+    Calls `fetch_cities` at most once, and only when such words exist.
+    """
+    lookups: set[str] = set()
+    recipients = []
+    for parsed in addresses:
+        if parsed.readings and (leading := parsed.readings[0].leading):
+            lookups |= _list_city_lookups(_select_words(leading, None))
+        for recipient in find_recipients(parsed):
+            recipients.append((parsed, recipient))
+            lookups |= _list_recipient_lookups(recipient)
+    known_cities = fetch_cities(lookups) if lookups else frozenset()
+    for parsed, recipient in recipients:
+        if known_cities.isdisjoint(_list_recipient_lookups(recipient)):
+            remove_recipient(parsed, recipient)
+    return known_cities
 
 
 def read_locality(
@@ -102,17 +156,21 @@ def read_locality(
         parsed.text, reading.leading
     )
     trailing = _select_words(reading.trailing, postcode)
-    leading_phrases = _list_phrases(_select_words(reading.leading, postcode))
+    leading = _select_words(reading.leading, postcode)
     # A state or country code alone names no city.
     has_city = any(
-        len(token.word.folded) > 2 and token.word.folded not in _COUNTRY_WORDS for token in trailing
+        len(token.word.folded) > 2 and token.word.folded not in _REGION_CODES for token in trailing
     )
     return TypedLocality(
         postcode=postcode[0] if postcode else None,
         city_tokens=trailing if has_city else [],
         # Next to a trailing city, leading words such as "Berlin Bakery" are a company.
-        phrases=frozenset(_list_phrases(trailing) | (set() if has_city else leading_phrases)),
-        has_leading_city=not has_city and not known_cities.isdisjoint(leading_phrases),
+        phrases=frozenset(_list_phrases(trailing) | _list_phrases([] if has_city else leading)),
+        has_leading_city=(
+            bool(known_cities)
+            and not has_city
+            and not known_cities.isdisjoint(_list_city_lookups(leading))
+        ),
         district_key="" if postcode else _find_district_key(parsed.text, reading.trailing),
     )
 
@@ -122,7 +180,7 @@ def is_city_named(locality: TypedLocality, city_key: str) -> bool:
     compact_key = city_key.replace(" ", "")
     for phrase in locality.phrases:
         extensions = [other for other in locality.phrases if other.startswith(f"{phrase} ")]
-        if phrase.replace(" ", "") == compact_key:
+        if phrase.replace(" ", "") == compact_key or has_same_qualifier(phrase, city_key):
             if all(is_same_city(phrase, extension) for extension in extensions):
                 return True
         elif not extensions and is_same_city(phrase, city_key):
@@ -131,7 +189,9 @@ def is_city_named(locality: TypedLocality, city_key: str) -> bool:
 
 
 def _is_city_similar(locality: TypedLocality, city_key: str) -> bool:
-    typed_key = " ".join(token.word.canonical for token in locality.city_tokens)
+    typed_key = " ".join(map(get_city_word, locality.city_tokens))
+    if _CONTRACTION_PATTERN.fullmatch(typed_key) and is_abbreviation(typed_key, city_key):
+        return True
     return city_key.startswith(typed_key) or any(
         len(phrase) >= MIN_TYPO_CITY_LENGTH and OSA.distance(phrase, city_key, score_cutoff=1) <= 1
         for phrase in locality.phrases

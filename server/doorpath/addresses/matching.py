@@ -2,51 +2,92 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import partial
 from typing import NamedTuple
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.candidates import fetch_exact_buildings, fetch_known_cities
-from doorpath.addresses.comparison import Comparison, compare_record
-from doorpath.addresses.locality import list_leading_phrases, read_locality
+from doorpath.addresses.comparison import compare_record
+from doorpath.addresses.locality import read_locality, separate_cities
+from doorpath.addresses.normalization import normalize_house_number, normalize_postcode
 from doorpath.addresses.parser import ParsedAddress, Reading, parse_address
-from doorpath.addresses.parts import extract_parts
+from doorpath.addresses.parts import TypedParts, extract_parts
+from doorpath.addresses.postcode_search import read_postcode_address
 from doorpath.addresses.results import build_building_result, build_typed_result
 from doorpath.addresses.schemas import AddressParts, ResolvedAddress
 from doorpath.addresses.sql import AnyRow
+from doorpath.addresses.street_matches import StreetMatch, find_variant_streets, list_exact_matches
 from doorpath.auth.identity import Member
-
-RowsByKey = dict[tuple[str, str], list[AnyRow]]
 
 
 class Match(NamedTuple):
     row: AnyRow
-    reading: Reading
-    comparison: Comparison
-
-    @property
-    def rank(self) -> tuple[int, ...]:
-        """Prefer the reading that explains most of the text: "52 B" before unit B of "52"."""
-        return self.comparison.number, -len(self.reading.street), self.comparison.locality
+    reading: Reading | None
+    """None when a postcode replaces the street."""
+    unit: str | None
+    rank: tuple[int, ...] = ()
+    """Of the matches of one line, only those with the lowest rank count."""
 
 
-def _list_keys(reading: Reading) -> list[tuple[str, str]]:
-    return [(reading.street_key, number.key) for number in reading.layout.numbers]
+class _Matcher:
+    """Matches a batch of addresses. The number of queries does not grow with their count."""
+
+    def __init__(self, member: Member, addresses: list[ParsedAddress]) -> None:
+        self.member = member
+        self.addresses = addresses
+        self.known_cities = separate_cities(addresses, partial(fetch_known_cities, member))
+        self.address_indexes = {
+            reading: index
+            for index, parsed in enumerate(addresses)
+            for reading in parsed.readings
+            if reading.layout.numbers
+        }
+        self.matches: list[list[Match]] = [[] for _ in addresses]
+
+    def find_matches(self) -> list[list[Match]]:
+        """Return the best matches of each address, one for each building."""
+        self._match_streets(list_exact_matches(list(self.address_indexes)))
+        self._match_postcodes()
+        unmatched_readings = [
+            reading
+            for reading, index in self.address_indexes.items()
+            if not self.matches[index] and len(reading.street) <= len(reading.layout.street_range)
+        ]
+        self._match_streets(find_variant_streets(self.member, unmatched_readings))
+        return [_select_best_matches(matches) for matches in self.matches]
+
+    def _match_streets(self, streets: list[StreetMatch]) -> None:
+        readings_by_key = defaultdict(list)
+        for street in streets:
+            for number in street.reading.layout.numbers:
+                readings_by_key[street.street_key, number.key].append(street.reading)
+        for row in fetch_exact_buildings(self.member, readings_by_key):
+            for reading in readings_by_key[row.street_key, row.number_key]:
+                self._match_record(reading, row)
+
+    def _match_record(self, reading: Reading, row: AnyRow) -> None:
+        index = self.address_indexes[reading]
+        parsed = self.addresses[index]
+        locality = read_locality(parsed, reading, self.known_cities)
+        comparison = compare_record(parsed, reading, locality, row)
+        if comparison.is_exact:
+            # Prefer the reading that explains most of the text: "52 B" before unit B of "52".
+            rank = comparison.number, -len(reading.street), comparison.locality
+            self.matches[index].append(Match(row, reading, comparison.unit, rank))
+
+    def _match_postcodes(self) -> None:
+        indexes_by_key = defaultdict(list)
+        for index, parsed in enumerate(self.addresses):
+            if not self.matches[index] and (address := read_postcode_address(parsed)):
+                postcode, number = address
+                key = normalize_postcode(postcode), normalize_house_number(number)
+                indexes_by_key[key].append(index)
+        for row in fetch_exact_buildings(self.member, indexes_by_key, by_postcode=True):
+            for index in indexes_by_key[row.postcode_key, row.number_key]:
+                self.matches[index].append(Match(row, None, self.addresses[index].unit))
 
 
-def _find_best_matches(
-    parsed: ParsedAddress, rows_by_key: RowsByKey, known_cities: frozenset[str]
-) -> list[Match]:
-    """Return the buildings that fit `parsed` best, once each."""
-    matches = []
-    for reading in parsed.readings:
-        rows = [row for key in _list_keys(reading) for row in rows_by_key.get(key, ())]
-        if not rows:
-            continue
-        locality = read_locality(parsed, reading, known_cities)
-        for row in rows:
-            comparison = compare_record(parsed, reading, locality, row)
-            if comparison.is_exact:
-                matches.append(Match(row, reading, comparison))
+def _select_best_matches(matches: list[Match]) -> list[Match]:
     best_rank = min((match.rank for match in matches), default=None)
     return list({match.row.id: match for match in matches if match.rank == best_rank}.values())
 
@@ -58,9 +99,13 @@ def _resolve_line(
     matches: list[Match],
     position: Position | None,
 ) -> ResolvedAddress:
-    parts = extract_parts(parsed, matches[0].reading if matches else None)
+    reading = matches[0].reading if matches else None
+    if matches and reading is None and (address := read_postcode_address(parsed)):
+        parts = TypedParts(postcode=address[0], house_number=address[1], unit=parsed.unit)
+    else:
+        parts = extract_parts(parsed, reading)
     if len(matches) == 1:
-        result = build_building_result(member, matches[0].row, matches[0].comparison.unit, position)
+        result = build_building_result(member, matches[0].row, matches[0].unit, position)
     else:
         result = build_typed_result(text, parts.unit)
     return ResolvedAddress(
@@ -74,19 +119,10 @@ def _resolve_line(
 def resolve_addresses(
     member: Member, lines: Sequence[str], position: Position | None = None
 ) -> list[ResolvedAddress]:
-    """Resolve `lines` in two queries. `position` gives distances and never decides a match."""
+    """Resolve `lines` in at most five queries. `position` gives distances and decides no match."""
     addresses = [parse_address(line, member.country) for line in lines]
-    keys = {
-        key for parsed in addresses for reading in parsed.readings for key in _list_keys(reading)
-    }
-    rows_by_key: RowsByKey = defaultdict(list)
-    for row in fetch_exact_buildings(member, keys):
-        rows_by_key[row.street_key, row.number_key].append(row)
-    phrases = {phrase for parsed in addresses for phrase in list_leading_phrases(parsed)}
-    known_cities = fetch_known_cities(member, phrases)
+    all_matches = _Matcher(member, addresses).find_matches()
     return [
-        _resolve_line(
-            member, line, parsed, _find_best_matches(parsed, rows_by_key, known_cities), position
-        )
-        for line, parsed in zip(lines, addresses, strict=True)
+        _resolve_line(member, line, parsed, matches, position)
+        for line, parsed, matches in zip(lines, addresses, all_matches, strict=True)
     ]

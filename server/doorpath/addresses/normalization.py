@@ -2,12 +2,20 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
 from anyascii import anyascii
+from rapidfuzz.distance import LCSseq
 
+from doorpath.addresses.number_words import (
+    CARDINALS,
+    HOUSE_NUMBER_WORDS,
+    ORDINAL_ENDINGS,
+    ORDINALS,
+    combine_numbers,
+)
 from doorpath.addresses.vocabulary import (
     ABBREVIATIONS,
     COMPOUND_ENDINGS,
@@ -22,15 +30,37 @@ from doorpath.addresses.vocabulary import (
 CACHE_SIZE = 8192
 # Transliteration can multiply the length of a text, and a B-tree entry has a size limit.
 MAX_KEY_LENGTH = 200
+MAX_ORDINAL_DIGITS = 2
+
+SPELLINGS = STREET_TYPES | ABBREVIATIONS
+
+
+def join_alternatives(words: Iterable[str]) -> str:
+    """Return a regular expression for any of `words`, which prefers the longest."""
+    return "|".join(map(re.escape, sorted(words, key=lambda word: (-len(word), word))))
+
+
+FIRST_NUMBER_PATTERN = re.compile(
+    rf"\d|(?:^|, )(?:{join_alternatives(HOUSE_NUMBER_WORDS)})(?= )", re.IGNORECASE
+)
 
 # `\w` excludes combining marks, which are part of a word in South and Southeast Asian scripts.
 _MARK = r"[\u0300-\u036f\u0900-\u0963\u0970-\u0edf\u102b-\u103e\u17b6-\u17d3]"
 _LETTER = rf"(?:[^\W\d_]|(?!\d){_MARK})"
 _ORDINAL = rf"\d+(?:st|nd|rd|th|er|[eè]re|[eè]me|-?(?:й|я|ая|ый|го)|-ya?)(?!{_LETTER})"
-_TOKEN_PATTERN = re.compile(rf"{_ORDINAL}|\d+|{_LETTER}+", re.IGNORECASE)
+_PUNCTUATED_TYPES = [
+    word for words in STREET_TYPES.values() for word in words if not word.isalpha()
+]
+# "P.zza" ends like any word. "C/" needs a word after it, unlike "c/o" and the number "12c/d".
+_PUNCTUATED_TYPE = (
+    rf"(?=\w\w?[^\w ])(?:{join_alternatives(_PUNCTUATED_TYPES)})"
+    rf"(?:(?<=\w)(?!\w)|(?<!\w)(?= ?{_LETTER}{{2}}))"
+)
+_TOKEN_PATTERN = re.compile(rf"{_ORDINAL}|\d+|{_PUNCTUATED_TYPE}|{_LETTER}+", re.IGNORECASE)
 _DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
 _UMLAUT_DIGRAPH_PATTERN = re.compile(r"(?<=[aou])e+")
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^a-z0-9]")
+_BREAK_PATTERN = re.compile(r"[,()]|: | - ")
 _DIGITS_PATTERN = re.compile(r"\d+")
 _BASE_NUMBER_PATTERN = re.compile(r"\D*\d+")
 _CHARACTER_REPLACEMENTS = str.maketrans(
@@ -40,7 +70,6 @@ _CHARACTER_REPLACEMENTS = str.maketrans(
     | dict.fromkeys("\u00ad\u200b\u200e\u200f\u202a\u202c\ufeff")
 )
 
-SPELLINGS = STREET_TYPES | ABBREVIATIONS
 _CANONICAL_ENDINGS = {
     ending: canonical for canonical, endings in COMPOUND_ENDINGS.items() for ending in endings
 }
@@ -73,6 +102,11 @@ class Token(NamedTuple):
     end: int
     is_number: bool
 
+    @property
+    def is_set_apart(self) -> bool:
+        """Whether a comma, bracket, colon or dash precedes the token."""
+        return self.separator != " " and bool(_BREAK_PATTERN.search(self.separator))
+
 
 def clean_text(text: str) -> str:
     """Return `text` on one line, without control characters or compatibility forms."""
@@ -99,7 +133,9 @@ def _index_spellings(groups: dict[str, tuple[str, ...]]) -> dict[str, str]:
     }
 
 
-_CANONICAL_WORDS = _index_spellings(SPELLINGS)
+_CANONICAL_WORDS = (
+    _index_spellings(SPELLINGS) | _index_spellings(CARDINALS) | _index_spellings(ORDINALS)
+)
 CANONICAL_NUMBER_SUFFIXES = _index_spellings(NUMBER_SUFFIXES)
 
 
@@ -134,9 +170,50 @@ def tokenize_text(text: str) -> list[Token]:
     return tokens
 
 
+def starts_ordinal(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether `tokens[index]` is the "2" of "2e Daalsedijk" or the "3" of "3-go Maja"."""
+    return (
+        index + 2 < len(tokens)
+        and tokens[index].is_number
+        and len(tokens[index].word.folded) <= MAX_ORDINAL_DIGITS
+        and tokens[index + 1].word.folded in ORDINAL_ENDINGS
+        and tokens[index + 1].separator in ("", "-")
+        and not tokens[index + 2].is_number
+        and "," not in tokens[index + 2].separator
+    )
+
+
+def list_name_words(tokens: Sequence[Token]) -> tuple[Word, ...]:
+    """Return the words of a name. A number such as "2e" or "Forty-Second" becomes one word."""
+    words: list[Word] = []
+    for index, token in enumerate(tokens):
+        word = token.word
+        if words and words[-1].canonical.isdigit():
+            previous = words[-1]
+            value = None
+            if starts_ordinal(tokens, index - 1):
+                value = int(previous.canonical)
+            elif word.canonical.isdigit() and (previous.folded + word.folded).isalpha():
+                value = combine_numbers(int(previous.canonical), int(word.canonical))
+            if value is not None:
+                word = Word(words.pop().folded + word.folded, str(value))
+        words.append(word)
+    return tuple(words)
+
+
 @lru_cache(maxsize=CACHE_SIZE)
 def split_words(text: str) -> tuple[Word, ...]:
-    return tuple(token.word for token in tokenize_text(clean_text(text)))
+    return list_name_words(tokenize_text(clean_text(text)))
+
+
+def is_abbreviation(short: str, full: str) -> bool:
+    """Return whether `short` is the first letter of `full` and some others, in their order."""
+    return (
+        short[:1] == full[:1]
+        and len(full) - len(short) >= min(len(short), 2)
+        and not full[0].isdigit()
+        and LCSseq.similarity(short, full) == len(short)
+    )
 
 
 def build_name_key(words: Iterable[Word]) -> str:
@@ -157,7 +234,8 @@ def build_number_key(tokens: Iterable[Token]) -> str:
     for token in tokens:
         if token.word.folded in (NUMBER_CLASSIFIERS if key else NUMBER_MARKERS):
             continue
-        if token.is_number and key[-1:].isdigit():
+        # The floor in "20 II" is also written "20-2".
+        if token.word.canonical.isdigit() and key[-1:].isdigit():
             is_list = "," in token.separator or ";" in token.separator
             key += "/" if "/" in token.separator else "," if is_list else "-"
         elif key:
@@ -182,10 +260,16 @@ def normalize_house_number(house_number: str) -> str:
     return build_number_key(tokenize_text(clean_text(house_number)))
 
 
+def get_city_word(token: Token) -> str:
+    """Return the form of `token` in a city key. "R" in "Ludwigshafen a.R." is not "Rue"."""
+    folded, canonical = token.word
+    return folded if len(folded) == 1 and folded.isascii() else canonical
+
+
 @lru_cache(maxsize=CACHE_SIZE)
 def normalize_city(city: str) -> str:
     """Return the canonical words of `city`, separated by spaces."""
-    return " ".join(word.canonical for word in split_words(city))[:MAX_KEY_LENGTH]
+    return " ".join(map(get_city_word, tokenize_text(clean_text(city))))[:MAX_KEY_LENGTH]
 
 
 @lru_cache(maxsize=CACHE_SIZE)

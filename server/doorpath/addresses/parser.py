@@ -21,9 +21,12 @@ from doorpath.addresses.normalization import (
     Word,
     build_name_key,
     clean_text,
+    list_name_words,
     split_compound,
+    starts_ordinal,
     tokenize_text,
 )
+from doorpath.addresses.number_words import HOUSE_NUMBER_WORDS
 from doorpath.addresses.remarks import remove_remarks
 from doorpath.addresses.units import extract_unit
 from doorpath.addresses.vocabulary import DIRECTIONS, NUMBER_MARKERS, UNABBREVIATED_ENDINGS
@@ -31,9 +34,12 @@ from doorpath.addresses.vocabulary import DIRECTIONS, NUMBER_MARKERS, UNABBREVIA
 MAX_TOKENS = 40
 MAX_STREET_TOKENS = 10
 MAX_LAYOUTS = 4
+# Below that of a street alone: only a record tells "One Broadway" from "Seven Sisters Road".
+NUMBER_WORD_PLAUSIBILITY = -0.5
 
 ALPHANUMERIC_POSTCODE = r"[a-z]{1,2}\d[a-z\d]?[ ]?\d[a-z]{2}|[a-z]\d[a-z][ ]?\d[a-z]\d"
 _ALPHANUMERIC_POSTCODE_PATTERN = re.compile(rf"\b(?:{ALPHANUMERIC_POSTCODE})\b", re.IGNORECASE)
+_FIELD_SEPARATOR_PATTERN = re.compile(r" *(?:\t|\||;(?!\d| \d{1,3}\b))[\t ]*")
 
 
 @dataclass(slots=True)
@@ -45,6 +51,7 @@ class Layout:
     street_range: range
     """The tokens up to the next comma. The street may be only those nearest to the number."""
     plausibility: float
+    has_number_word: bool = False
 
     @property
     def is_street_first(self) -> bool:
@@ -63,10 +70,12 @@ class Reading:
     """The tokens after the address: the locality."""
     has_adjacent_leading: bool
     """True when no comma separates `leading` from the address."""
+    words: tuple[Word, ...] = field(init=False)
     street_key: str = field(init=False)
 
     def __post_init__(self) -> None:
-        self.street_key = build_name_key(token.word for token in self.street)
+        self.words = list_name_words(self.street)
+        self.street_key = build_name_key(self.words)
 
 
 @dataclass(slots=True)
@@ -108,15 +117,22 @@ def _find_segment_end(tokens: list[Token], start: int) -> int:
 def _rate_layout(tokens: list[Token], number: range, street: range) -> float:
     start, end = min(number.start, street.start), max(number.stop, street.stop)
     digit_count = max(len(token.word.folded) for token in tokens[number.start : number.stop])
-    is_first_number = not any(token.is_number for token in tokens[: number.start])
+    is_first_number = not any(
+        tokens[index].is_number and not starts_ordinal(tokens, index)
+        for index in range(number.start)
+    )
+    is_ordinal = starts_ordinal(tokens, number.start) and any(
+        token.is_number and len(token.word.folded) < 4 for token in tokens[number.stop :]
+    )
     is_street_first = street.start < number.start
+    ends_segment = end == len(tokens) or tokens[end].is_set_apart
     is_postcode_like = digit_count >= (5 if is_first_number else 4) and number.start > 0
     is_day_of_month = number.stop < len(tokens) and tokens[number.stop].separator == ". "
     last = tokens[number.stop - 1]
     takes_direction = last.separator == " " and last.word.canonical in DIRECTIONS
     return (
         1.5 * any(has_street_type(tokens[index].word) for index in street)
-        + 2.0 * (_starts_segment(tokens, start) and _starts_segment(tokens, end))
+        + 2.0 * (_starts_segment(tokens, start) and ends_segment)
         + 1.0 * (number.start == 0)
         + 0.5 * is_street_first
         - 4.0 * is_postcode_like
@@ -124,10 +140,18 @@ def _rate_layout(tokens: list[Token], number: range, street: range) -> float:
         - 1.0 * (takes_direction and not is_street_first)
         - 1.0 * all(tokens[index].word.is_generic for index in street)
         - 1.0 * is_day_of_month
+        - 2.0 * is_ordinal
         - 0.5 * _starts_segment(tokens, max(number.start, street.start))
+        - 1.0 * (not is_street_first and tokens[street.start].separator == " - ")
         - 1.0 * (is_street_first and tokens[street.stop - 1].is_number)
         - 0.01 * number.start
     )
+
+
+def _follows_number_marker(tokens: list[Token], index: int) -> bool:
+    previous = tokens[index - 1].word.folded if index > 0 else ""
+    is_short_marker = previous == "n" and tokens[index].separator.startswith((".", "°"))
+    return previous in NUMBER_MARKERS or (is_short_marker and index > 1)
 
 
 def _list_layouts(text: str, tokens: list[Token], country: str | None) -> Iterator[Layout]:
@@ -138,8 +162,7 @@ def _list_layouts(text: str, tokens: list[Token], country: str | None) -> Iterat
         if start is None or token.start in postcode_offsets:
             continue
         ends = find_number_ends(text, tokens, index)
-        has_marker = start > 0 and tokens[start - 1].word.folded in NUMBER_MARKERS
-        outer_start = start - has_marker
+        outer_start = start - _follows_number_marker(tokens, start)
         divisions = []
         if outer_start > 0:
             street = range(_find_segment_start(tokens, outer_start), outer_start)
@@ -196,11 +219,30 @@ def _list_numberless_layouts(tokens: list[Token]) -> Iterator[Layout]:
             start = end
 
 
+def _list_number_word_layouts(
+    text: str, tokens: list[Token], layouts: list[Layout]
+) -> Iterator[Layout]:
+    """Yield "One Broadway" as a number and a street, unless `layouts` give it a house number."""
+    for index, token in enumerate(tokens):
+        if (
+            token.word.folded in HOUSE_NUMBER_WORDS
+            and _starts_segment(tokens, index)
+            and not _starts_segment(tokens, index + 1)
+            and not any(item.plausibility > 0 and index in item.street_range for item in layouts)
+        ):
+            numbers = list_house_numbers(text, [token], country=None)
+            street = range(index + 1, _find_segment_end(tokens, index + 1))
+            number = range(index, index + 1)
+            yield Layout(numbers, number, street, NUMBER_WORD_PLAUSIBILITY, has_number_word=True)
+
+
 def parse_address(text: str, country: str | None = None) -> ParsedAddress:
     """Parse one address. `country` decides how "12/3" is read, and whose name is a remark."""
-    address_text, unit = extract_unit(remove_remarks(clean_text(text), country))
+    line = clean_text(_FIELD_SEPARATOR_PATTERN.sub(", ", text))
+    address_text, unit = extract_unit(remove_remarks(line, country))
     tokens = tokenize_text(address_text)[:MAX_TOKENS]
     layouts = list(_list_layouts(address_text, tokens, country))
+    layouts += list(_list_number_word_layouts(address_text, tokens, layouts))
     if not any(layout.plausibility > 0 for layout in layouts):
         layouts += _list_numberless_layouts(tokens)
     layouts.sort(key=lambda layout: -layout.plausibility)

@@ -1,27 +1,75 @@
-"""Text after an address that would otherwise be read as the name of another locality."""
+"""Removes text that is certainly no part of the address. `recipients.py` handles doubtful text."""
 
 import re
 
+from doorpath.addresses.normalization import FIRST_NUMBER_PATTERN, join_alternatives, split_words
+from doorpath.addresses.remark_vocabulary import (
+    FILLER_WORDS,
+    INSTRUCTION_WORDS,
+    NUMBER_LABELS,
+    PHONE_LABELS,
+    REQUEST_WORDS,
+    SHIPMENT_WORDS,
+    TIME_PREPOSITIONS,
+)
 from doorpath.addresses.vocabulary import COUNTRY_NAMES
 
-_CARE_OF = r"\b(?:c/o|z\. ?hd\.?|attn:?) [^,\d]+(?=,|$| \d{4})"
-_PHONE_NUMBER = r"(?:\b(?:tel|phone)[.:]* ?)?(?:\+\d[\d /()-]{6,}\d|\(?\b\d{3}\)?[ -]\d{3}-\d{4}\b)"
-_INSTRUCTION_WORDS = (
-    r"\b(?:please|leave|knock|buzz|doorbell|bitte|klingeln?"
-    r"|(?:rear|back|side|front|main) (?:door|entrance))\b"
+_SEGMENT_END = r"(?=[,()]| - |$)"
+
+_PHONE_NUMBER = (
+    rf"\b(?:{join_alternatives(PHONE_LABELS)})[.: ]+\+?\(?\d[\d /().-]{{5,}}\d"
+    r"|\+\d[\d /()-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b0(?:[ ./-]?\d){9,11}\b"
 )
-_INSTRUCTION = rf"(?:[,(]| -)[^,(\d]*{_INSTRUCTION_WORDS}[^,)\d]*(?:\)|(?=,|$))"
-_REMARK_PATTERN = re.compile(f"{_CARE_OF}|{_PHONE_NUMBER}|{_INSTRUCTION}", re.IGNORECASE)
-_DIGIT_PATTERN = re.compile(r"\d")
+_LABELED_NUMBER = (
+    r"\b(?:(?:gate|door|access|entry) )?(?<!post )(?<!postal )(?<!zip )(?<!pin )"
+    rf"(?:{join_alternatives(NUMBER_LABELS)})(?: no| nr)?[.:# ]+(?=[\w-]*\d)[\w#*-]{{3,}}"
+)
+_EMAIL_ADDRESS = r"(?<![\w.+-])[\w.+-]+@[\w-]+\.[\w.-]+"
+_TRACKING_NUMBER = r"\b\w{0,8}\d{10}\w*"
+_CLOCK_TIME = r"\d{1,2}:\d\d(?: ?[ap]m| ?uhr| ?uur| ?h)?\b"
+_TIME_PREFIX = rf"\b(?:(?:{join_alternatives(TIME_PREPOSITIONS)}) )?"
+_HOURS = r"(?:\d{1,2}-)?\d{1,2}(?: ?pm| ?uhr| ?uur)\b"
+_TIME = rf"{_TIME_PREFIX}(?:{_CLOCK_TIME}|{_HOURS})"
+_AMOUNT = r"[£€$] ?\d+(?:[.,]\d\d\b)?|\b\d+[.,]\d\d ?(?:€|eur\b)"
+_DATA_PATTERN = re.compile(
+    rf"(?<!\w)(?:{_PHONE_NUMBER}|{_LABELED_NUMBER}|{_EMAIL_ADDRESS}|{_TRACKING_NUMBER}|{_TIME}"
+    rf"|{_AMOUNT})",
+    re.IGNORECASE,
+)
+
+_CARE_OF = r"\b(?:c/o|z\. ?hd\.?|t\.a\.v\.?|attn:?) [^,\d]+(?=,|$| \d{4})"
+_QUANTITY = (
+    rf"(?<=[ (])\d{{1,3}}(?:[.,]\d+(?= ?kg))? ?(?:x )?(?:{join_alternatives(SHIPMENT_WORDS)})\.?"
+    rf"{_SEGMENT_END}|(?<= )x\d{{1,2}}{_SEGMENT_END}|(?<=, )\d{{1,2}}x{_SEGMENT_END}"
+)
+_INSTRUCTION = (
+    rf"(?:(?:[,(]| -) ?(?:(?:{join_alternatives(FILLER_WORDS)}) )*"
+    rf"(?:{join_alternatives(INSTRUCTION_WORDS)}|ring (?:the )?bell|ring twice)"
+    rf"| (?:{join_alternatives(REQUEST_WORDS)}))\b"
+    r"(?P<instruction>[^,)]*?)(?:\)|(?=,|$| \d{4,5} \w))"
+)
+_TRAILING_REMARK_PATTERN = re.compile(f"{_CARE_OF}|{_QUANTITY}|{_INSTRUCTION}", re.IGNORECASE)
+_EMPTY_SEGMENT_PATTERN = re.compile(r"[ (#-]*,[ ,)-]*")
+
+
+def _replace_trailing_remark(match: re.Match[str]) -> str:
+    """Keep a street that starts like an instruction, as in "7, Call Lane"."""
+    following_words = split_words(match["instruction"] or "")[:1]
+    return match[0] if any(word.is_street_type for word in following_words) else ","
 
 
 def remove_remarks(text: str, country: str | None) -> str:
-    """Remove a c/o name, a phone number, a delivery instruction and the name of `country`."""
-    first_digit = _DIGIT_PATTERN.search(text)
-    if first_digit is None:
+    """Remove contact and shipment data, delivery instructions and the name of `country`."""
+    address = _DATA_PATTERN.sub(",", text)
+    first_number = FIRST_NUMBER_PATTERN.search(address)
+    if first_number is None:
         return text
-    start = first_digit.end()
-    text = text[:start] + _REMARK_PATTERN.sub(",", text[start:]).rstrip(", ")
-    address, _, last_segment = text.rpartition(",")
+    start = first_number.end()
+    address = address[:start] + _TRAILING_REMARK_PATTERN.sub(
+        _replace_trailing_remark, address[start:]
+    )
+    if address != text:
+        address = _EMPTY_SEGMENT_PATTERN.sub(", ", address).strip(", ")
+    rest, _, last_segment = address.rpartition(",")
     is_country = last_segment.strip().lower() in COUNTRY_NAMES.get(country or "", ())
-    return address if is_country else text
+    return rest if is_country else address

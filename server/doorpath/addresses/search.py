@@ -1,5 +1,6 @@
 """Address search. The street is first looked up as typed, and by similarity only if needed."""
 
+from functools import partial
 from typing import NamedTuple
 
 from doorpath.addresses.address import Position
@@ -13,11 +14,11 @@ from doorpath.addresses.comparison import Boundary, Comparison, NumberFit, compa
 from doorpath.addresses.locality import (
     LocalityFit,
     TypedLocality,
-    list_leading_phrases,
     read_locality,
+    separate_cities,
 )
 from doorpath.addresses.normalization import get_base_number
-from doorpath.addresses.parser import ParsedAddress, Reading, parse_address
+from doorpath.addresses.parser import Layout, ParsedAddress, Reading, parse_address
 from doorpath.addresses.parts import extract_parts
 from doorpath.addresses.postcode_search import search_postcode
 from doorpath.addresses.results import build_building_result, build_typed_result
@@ -60,6 +61,7 @@ class Candidate(NamedTuple):
     comparison: Comparison
     street_cost: float
     is_street_as_typed: bool
+    layout: Layout
 
     @property
     def is_exact(self) -> bool:
@@ -73,6 +75,13 @@ class Candidate(NamedTuple):
             and self.comparison.locality is not LocalityFit.DIFFERENT
             and self.street_cost <= MAX_LIKELY_STREET_COST
         )
+
+    @property
+    def has_typed_number(self) -> bool:
+        """Whether the text has a house number. "Seven Sisters Road" may be a street alone."""
+        if self.layout.has_number_word:
+            return self.is_exact
+        return bool(self.layout.numbers) and self.is_likely
 
     @property
     def is_conclusive(self) -> bool:
@@ -97,8 +106,7 @@ class _StreetSearch:
         self.member = member
         self.parsed = parsed
         self.origin = origin
-        phrases = list_leading_phrases(parsed)
-        known_cities = fetch_known_cities(member, phrases) if phrases else frozenset()
+        known_cities = separate_cities([parsed], partial(fetch_known_cities, member))
         self.localities: dict[Reading, TypedLocality] = {
             reading: read_locality(parsed, reading, known_cities) for reading in parsed.readings
         }
@@ -111,7 +119,7 @@ class _StreetSearch:
         if numbered and not any(candidate.is_conclusive for candidate in candidates):
             similar = find_similar_streets(self.member, numbered, self.origin)
             candidates += self._fetch_candidates(similar)
-        if numberless and not any(candidate.is_likely for candidate in candidates):
+        if numberless and not any(candidate.has_typed_number for candidate in candidates):
             similar = find_similar_streets(self.member, numberless, self.origin)
             candidates += self._fetch_candidates(list_exact_matches(numberless) + similar)
         return sorted(candidates, key=lambda candidate: candidate.rank)
@@ -155,7 +163,8 @@ class _StreetSearch:
         reading = match.reading
         comparison = compare_record(self.parsed, reading, self.localities[reading], row)
         street_cost = self._rate_street(match) + BOUNDARY_COSTS[comparison.boundary]
-        return Candidate(row, comparison, street_cost, match.street_key == reading.street_key)
+        is_as_typed = match.street_key == reading.street_key
+        return Candidate(row, comparison, street_cost, is_as_typed, reading.layout)
 
 
 def search_addresses(member: Member, text: str, position: Position | None) -> list[SearchResult]:
@@ -166,8 +175,8 @@ def search_addresses(member: Member, text: str, position: Position | None) -> li
     origin = position or Position(member.default_lat, member.default_lng)
     parsed = parse_address(text, member.country)
     candidates = _StreetSearch(member, parsed, origin).find_candidates()
-    has_exact_match = any(candidate.is_exact for candidate in candidates)
-    if not has_exact_match and (rows := search_postcode(member, parsed, origin)):
+    is_street_address = any(item.is_exact or item.has_typed_number for item in candidates)
+    if not is_street_address and (rows := search_postcode(member, parsed, origin)):
         return [build_building_result(member, row, parsed.unit, position) for row in rows]
 
     unique: dict[object, Candidate] = {}

@@ -10,8 +10,10 @@ from doorpath.addresses.normalization import (
     SPELLINGS,
     Word,
     build_name_key,
+    is_abbreviation,
     split_compound,
 )
+from doorpath.addresses.number_words import ORDINALS
 from doorpath.addresses.parser import has_street_type
 from doorpath.addresses.terms import MIN_TYPO_LENGTH
 from doorpath.addresses.vocabulary import COMPOUND_ENDINGS, DIRECTIONS
@@ -42,14 +44,29 @@ def _differs_by_typo(typed: str, stored: str) -> bool:
     return is_long_enough and OSA.distance(typed, stored, score_cutoff=1) <= 1
 
 
+def _is_contraction(typed: Word, stored: Word, is_last: bool) -> bool:
+    """Recognize "Storgt" for "Storgata", and "Gt" in "Gt Portland St"."""
+    return (
+        stored.folded.startswith(typed.folded[:-1])
+        and typed.folded[-1] not in "aeiouy"
+        and not stored.is_street_type
+        and not (is_last and typed.is_street_type)
+        and is_abbreviation(typed.folded, stored.folded)
+    )
+
+
 def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
     """Compare words whose canonical forms differ. Numbers have no typos: 12th is not 13th."""
+    if typed.canonical.isdigit() and stored.canonical.isdigit() and not typed.folded.isdigit():
+        return None
     if typed.folded[0].isdigit():
         is_unfinished_year = (
             is_last and len(typed.folded) == 3 and stored.folded[:-1] == typed.folded
         )
         return UNFINISHED_WORD_COST if is_unfinished_year else None
     spellings = _list_spellings(stored)
+    if len(typed.folded) >= MIN_TYPO_LENGTH:  # "D Street" is not the start of "Deuxième".
+        spellings += ORDINALS.get(stored.canonical, ())
     is_prefix = any(spelling.startswith(typed.folded) for spelling in spellings) or (
         typed.canonical not in SPELLINGS and stored.canonical.startswith(typed.canonical)
     )
@@ -59,7 +76,8 @@ def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
         return cost + MISSING_LETTER_COST * missing_count
     if any(_differs_by_typo(typed.folded, spelling) for spelling in spellings):
         return TYPO_COST
-    return TYPO_COST if _differs_by_typo(typed.canonical, stored.canonical) else None
+    is_typo = _differs_by_typo(typed.canonical, stored.canonical)
+    return TYPO_COST if is_typo or _is_contraction(typed, stored, is_last) else None
 
 
 def _pair_words(typed: Sequence[Word], stored: Sequence[Word]) -> dict[int, tuple[int, float]]:

@@ -1,5 +1,7 @@
 """Finds the stored street names that typed words can mean."""
 
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
 from rapidfuzz import fuzz, process
@@ -16,6 +18,12 @@ from doorpath.addresses.terms import (
     build_word_prefixes,
     list_nearest_cells,
 )
+from doorpath.addresses.variants import (
+    build_variant_lookups,
+    build_variant_terms,
+    is_street_variant,
+)
+from doorpath.addresses.vocabulary import DIRECTIONS
 from doorpath.auth.identity import Member
 
 MAX_FUZZY_READINGS = 6
@@ -26,6 +34,7 @@ MAX_COST = 2.5
 OTHER_STREET_COST = 2.0
 # Among equally good names, those near the courier are kept.
 DISTANT_NAME_COST = 0.2
+VARIANT_COST = 0.3
 
 
 class StreetMatch(NamedTuple):
@@ -38,25 +47,22 @@ def list_exact_matches(readings: list[Reading]) -> list[StreetMatch]:
     return [StreetMatch(reading, reading.street_key, 0.0) for reading in readings]
 
 
-def _get_words(reading: Reading) -> list[Word]:
-    return [token.word for token in reading.street]
-
-
 def _is_distinctive(word: Word) -> bool:
     return len(word.folded) > 1 and not word.is_generic
 
 
-def _join_words(words: list[Word] | tuple[Word, ...]) -> str:
+def _join_words(words: tuple[Word, ...]) -> str:
     return "".join(word.folded for word in words)
 
 
 def _fetch_names(member: Member, readings: list[Reading], origin: Position) -> dict[str, bool]:
     prefixes: set[str] = set()
     typo_terms: set[str] = set()
-    for words in map(_get_words, readings):
+    for words in (reading.words for reading in readings):
         prefixes |= build_prefix_terms(words) | build_word_prefixes(words)
+        prefixes |= build_variant_lookups(words)
         typo_terms |= build_typo_terms(words)
-    best_words = _get_words(readings[0])
+    best_words = readings[0].words
     best_prefixes = {_join_words(best_words), readings[0].street_key}
     best_prefixes |= build_word_prefixes(best_words)
     nearby_prefixes = {
@@ -74,13 +80,48 @@ def _preselect_names(readings: list[Reading], names: dict[str, bool]) -> list[st
     texts = {name: _join_words(split_words(name)) for name in names}
     scores = dict.fromkeys(names, 0.0)
     for reading in readings:
-        typed = _join_words(_get_words(reading))
+        typed = _join_words(reading.words)
         for text, score, name in process.extract_iter(typed, texts, scorer=fuzz.ratio):
             shared_count = score * (len(typed) + len(text)) / 200
             # Untyped letters count little, because the name may be unfinished.
             scores[name] = max(scores[name], 2 * shared_count - len(typed) / 2 - len(text) / 20)
     ranked = sorted(names, key=lambda name: (-scores[name] - names[name], name))
     return ranked[:MAX_COMPARED_NAMES]
+
+
+def _starts_with_number_suffix(reading: Reading) -> bool:
+    """Return whether the first word can belong to the house number, as in "12 B Mill Lane"."""
+    first, second, *_ = reading.street
+    is_initial = "." in second.separator or len(second.word.folded) == 1
+    follows_number = bool(reading.layout.numbers) and not reading.layout.is_street_first
+    is_letter = len(first.word.folded) == 1 and first.word.canonical not in DIRECTIONS
+    return follows_number and is_letter and not is_initial
+
+
+def _list_variants(readings: list[Reading], names: Iterable[str]) -> Iterator[tuple[Reading, str]]:
+    """Yield each reading with each of `names` that is a variant of its street."""
+    names_by_term = defaultdict(list)
+    for name in names:
+        for term in build_variant_terms(split_words(name)):
+            names_by_term[term].append(name)
+    for reading in readings:
+        for term in build_variant_lookups(reading.words):
+            for name in names_by_term[term]:
+                is_variant = is_street_variant(reading.words, split_words(name))
+                if is_variant and not _starts_with_number_suffix(reading):
+                    yield reading, name
+
+
+def find_variant_streets(member: Member, readings: list[Reading]) -> list[StreetMatch]:
+    """Return the streets that `readings` name by a variant and that do not exist as typed."""
+    terms = {term for reading in readings for term in build_variant_lookups(reading.words)}
+    names = fetch_street_names(member, terms, nearby_prefixes=set()) if terms else {}
+    stored_keys = set(map(normalize_street, names))
+    unknown_readings = [reading for reading in readings if reading.street_key not in stored_keys]
+    return [
+        StreetMatch(reading, normalize_street(name), VARIANT_COST)
+        for reading, name in _list_variants(unknown_readings, names)
+    ]
 
 
 def find_similar_streets(
@@ -90,20 +131,23 @@ def find_similar_streets(
     readings = [
         reading
         for reading in readings
-        if reading is readings[0] or any(map(_is_distinctive, _get_words(reading)))
+        if reading is readings[0] or any(map(_is_distinctive, reading.words))
     ][:MAX_FUZZY_READINGS]
     names = _fetch_names(member, readings, origin)
     is_known_nearby = bool(readings[0].layout.numbers) and any(
         is_nearby and normalize_street(name) == readings[0].street_key
         for name, is_nearby in names.items()
     )
-    ranked_matches = []
+    costs = dict.fromkeys(_list_variants(readings, names), VARIANT_COST)
     for name in _preselect_names(readings, names):
-        street_key = normalize_street(name)
         for reading in readings:
-            cost = compare_street_names(_get_words(reading), split_words(name))
-            if cost is None or cost > MAX_COST or street_key == reading.street_key:
-                continue
+            cost = compare_street_names(reading.words, split_words(name))
+            if cost is not None and cost <= costs.get((reading, name), MAX_COST):
+                costs[reading, name] = cost
+    ranked_matches = []
+    for (reading, name), cost in costs.items():
+        street_key = normalize_street(name)
+        if street_key != reading.street_key:
             match = StreetMatch(reading, street_key, cost + OTHER_STREET_COST * is_known_nearby)
             untyped_count = len(reading.leading) + len(reading.trailing)
             ranked_matches.append(

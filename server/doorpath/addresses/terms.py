@@ -1,12 +1,13 @@
 """Search terms: the strings under which a street name is stored and looked up.
 
-Every lookup is a bounded prefix scan of `StreetTerm.term`. There are three kinds of term:
+Every lookup is a bounded prefix scan of `StreetTerm.term`. There are four kinds of term:
 
 - `jardinexotique`: the name from one of its words onward, for unfinished and partial names.
 - `218,37:jardinexotique`: the same within one grid cell, so that a short prefix finds the
   streets near the courier and not the first ones in the alphabet.
 - `~jardne.`: the first letters with one deleted. Two spellings that differ by one edit share
   such a term.
+- `=kennedy:ln.`: the last word or the initials with the street type, from `variants.py`.
 """
 
 import math

@@ -1,8 +1,8 @@
 """Units (apartments, staircases, floors) in address text and in a door's unit ranges."""
 
 import re
-from collections.abc import Iterable
 
+from doorpath.addresses.normalization import FIRST_NUMBER_PATTERN, join_alternatives
 from doorpath.addresses.vocabulary import (
     FLOOR_KEYWORDS,
     FLOOR_SIDES,
@@ -10,29 +10,25 @@ from doorpath.addresses.vocabulary import (
     UNIT_KEYWORDS,
 )
 
-
-def _join_alternatives(words: Iterable[str]) -> str:
-    return "|".join(sorted(words, key=lambda word: (-len(word), word)))
-
+MIN_POSTCODE_LENGTH = 5
 
 _LETTER = r"[^\W\d_]"
 _DESIGNATOR = rf"(?:{_LETTER}{{0,2}}-?\d{{1,5}}{_LETTER}?(?:[-/]\w{{1,4}})?|{_LETTER})(?![\w'’])"
-_KEYWORDS = _join_alternatives(UNIT_KEYWORDS | TRAILING_UNIT_KEYWORDS)
-_FLOORS = _join_alternatives(FLOOR_KEYWORDS)
-_SIDE = rf"(?: (?:{_join_alternatives(FLOOR_SIDES)})\b\.?)?"
+_KEYWORDS = join_alternatives(UNIT_KEYWORDS | TRAILING_UNIT_KEYWORDS)
+_FLOORS = join_alternatives(FLOOR_KEYWORDS)
+_SIDE = rf"(?: ?(?:{join_alternatives(FLOOR_SIDES)})\b\.?)?"
 _UNIT_PATTERN = re.compile(
     rf"(?:\b(?P<keyword>{_KEYWORDS})(?!{_LETTER})[.:]? ?(?:(?:#|no\.|nr\.?) ?)?|# ?)"
     rf"(?P<unit>{_DESIGNATOR})"
     rf"|\b\d{{1,2}}(?:\. ?|(?:st|nd|rd|th|er|e|ème|°) |(?<=, \d) )(?:{_FLOORS})\b\.?{_SIDE}"
     rf"|(?<=, )(?:\d{{1,2}}|st)\. ?(?:th|tv|mf)\b\.?"  # Danish floor and side
     rf"|\b(?P<floor>{_FLOORS})\.? ?-?\d{{1,2}}(?:-\d{{1,2}})?\b"
-    rf"|\b(?:ground floor|erdgeschoss|hinterhaus|vorderhaus|rdc)\b"
+    rf"|\b(?:ground floor|erdgeschoss|hinterhaus|vorderhaus|rdc|(?<=, )[edu]g)\b{_SIDE}"
     rf"|\b\d{{1,2}}\.?°(?: ?(?P<door>{_DESIGNATOR})(?=,|$))?{_SIDE}",
     re.IGNORECASE,
 )
-_NUMBER_PATTERN = re.compile(r"\d")
 _LEADING_PATTERN = re.compile(r"(?:^|, ?)$")
-_WORD_FOLLOWS_PATTERN = re.compile(rf"\.? ?{_LETTER}")
+_WORD_FOLLOWS_PATTERN = re.compile(rf"\.? ?(?!(?:{_KEYWORDS}|{_FLOORS})\b){_LETTER}", re.IGNORECASE)
 _REPEATED_SEPARATOR_PATTERN = re.compile(r"[ ,/-]*\0[\0 ,/-]*")
 _RANGE_PATTERN = re.compile(r"(\D*)(\d+)-\1?(\d+)|(\D)-(\D)")
 _UNIT_PART_PATTERN = re.compile(rf"\d+|{_LETTER}+")
@@ -43,18 +39,22 @@ def _is_unit_phrase(match: re.Match[str]) -> bool:
     text = match.string
     keyword = (match["keyword"] or match["floor"] or "").lower()
     before = text[: match.start()]
-    if _NUMBER_PATTERN.search(before):
+    unit = match["unit"] or ""
+    # As in "M.G. Road" and "Frankfurt/M. 60313".
+    if keyword == "m" and (unit.isalpha() or len(unit) >= MIN_POSTCODE_LENGTH):
+        return False
+    if FIRST_NUMBER_PATTERN.search(before):
         # In "12 Rue M. L. King" and "12 Top O Hill Road" the letter is part of the street.
         return not (
             keyword in TRAILING_UNIT_KEYWORDS
-            and (match["unit"] or "").isalpha()
+            and unit.isalpha()
             and _WORD_FOLLOWS_PATTERN.match(text, match.end())
             and not _LEADING_PATTERN.search(before)
         )
     return (
         keyword not in TRAILING_UNIT_KEYWORDS
         and _LEADING_PATTERN.search(before) is not None
-        and _NUMBER_PATTERN.search(text, match.end()) is not None
+        and FIRST_NUMBER_PATTERN.search(text, match.end()) is not None
     )
 
 

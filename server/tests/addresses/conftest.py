@@ -1,8 +1,18 @@
+from typing import NamedTuple
+from uuid import UUID
+
 import pytest
 from sqlalchemy import select
 
 from doorpath.buildings.models import Building
 from doorpath.database import db
+
+
+class FoundIds(NamedTuple):
+    """The building of the first search result and of a resolved line. None is "as typed"."""
+
+    first: UUID | None
+    linked: UUID | None
 
 
 @pytest.fixture
@@ -42,3 +52,16 @@ def list_buildings(organization):
 @pytest.fixture
 def list_addresses(list_buildings):
     return lambda: [building.address for building in list_buildings()]
+
+
+@pytest.fixture
+def find_ids(courier_client):
+    """Search and resolve one text."""
+
+    def find(text):
+        searched = courier_client.get("/buildings/search", query_string={"q": text})
+        resolved = courier_client.post("/addresses/resolve", json={"lines": [text]})
+        results = searched.json["results"][0], resolved.json["results"][0]["result"]
+        return FoundIds(*(item["buildingId"] and UUID(item["buildingId"]) for item in results))
+
+    return find

@@ -2,7 +2,9 @@
 
 import pytest
 
-from tests.factories import create_building
+from tests.factories import DEFAULT_LAT, create_building
+
+FAR_LAT = DEFAULT_LAT + 1
 
 
 @pytest.fixture
@@ -67,3 +69,54 @@ def test_tells_an_ordinal_from_a_list_number(organization, courier_client, stree
     results = courier_client.get("/buildings/search", query_string={"q": text}).json["results"]
 
     assert results[0]["buildingId"] == (str(building.id) if is_first else None)
+
+
+@pytest.mark.parametrize(
+    ("city", "locality"),
+    [
+        ("Frankfurt am Main", "Frankfurt a.M."),
+        ("Frankfurt am Main", "Frankfurt (Main), 2 Pakete"),
+        ("Frankfurt am Main", "Frankfurt/M. 60313"),
+        ("Frankfurt a. M.", "Frankfurt am Main"),
+        ("Frankfurt (Oder)", "Frankfurt a.d. Oder"),
+        ("Freiburg im Breisgau", "Freiburg i. Br."),
+        ("Ludwigshafen am Rhein", "Ludwigshafen a.R."),
+        ("Bad Homburg vor der Höhe", "Bad Homburg v.d.H."),
+        ("Alphen aan den Rijn", "Alphen a/d Rijn"),
+        ("Boulogne-sur-Mer", "Boulogne s/ Mer"),
+        ("Newcastle upon Tyne", "Newcastle-u-Tyne"),
+        ("Gorzów Wielkopolski", "Gorzów Wlkp."),
+        ("Ростов-на-Дону", "г. Ростов н/Д"),
+        ("'s-Gravenhage", "Den Haag"),
+        ("München", "Munich"),
+    ],
+)
+def test_another_spelling_names_the_town(organization, find_ids, city, locality):
+    create_building(organization, "Lindenhof", "5", postcode="", city="Aubach")
+    far = create_building(organization, "Lindenhof", "5", postcode="", city=city, lat=FAR_LAT)
+
+    assert find_ids(f"Lindenhof 5, {locality}") == (far.id, far.id)
+
+
+@pytest.mark.parametrize(
+    ("city", "locality"),
+    [
+        ("Frankfurt am Main", "Frankfurt a.O."),
+        ("Frankfurt (Oder)", "Frankfurt a.M."),
+        ("Newcastle upon Tyne", "Newcastle-u-Lyme"),
+        ("Santa Anita", "Santa Ana"),
+        ("Highland Park", "Highland PA"),
+        ("Bad Emstal", "Bad Ems"),
+    ],
+)
+def test_another_qualifier_names_another_town(organization, find_ids, city, locality):
+    create_building(organization, "Lindenhof", "5", city=city)
+
+    assert find_ids(f"Lindenhof 5, {locality}").linked is None
+
+
+def test_a_shortened_town_before_the_address_excludes_other_towns(organization, find_ids):
+    create_building(organization, "Lindenhof", "5", city="Frankfurt (Oder)")
+    create_building(organization, "Zeil", "1", city="Frankfurt am Main", lat=FAR_LAT)
+
+    assert find_ids("Frankfurt a.M., Lindenhof 5") == (None, None)

@@ -152,7 +152,7 @@ def test_takes_as_many_queries_for_200_lines_as_for_one(organization, resolve):
     create_available_building(organization, street="Lindenhof", house_number="5")
 
     with record_statements() as single_statements:
-        resolve("Lindenhof 5")
+        resolve("Maria Weber, Lindenhof 5")
     with record_statements() as batch_statements:
         results = resolve(*(f"Maria Weber, Lindenhof {number}" for number in range(1, 201)))
 

@@ -44,6 +44,12 @@ countries = st.sampled_from(["DE", "FR", "US"])
         ("40 O'Leary Street", ("O'Leary Street", "40", "", "", None)),
         ("Rue Haute - Voie 81", ("Rue Haute - Voie", "81", "", "", None)),
         ("ул. Кленовая, д. 21А кБ, кв. 4", ("ул. Кленовая", "21А кБ", "", "", "4")),
+        ("1e Bloemstraat 20-2", ("1e Bloemstraat", "20-2", "", "", None)),
+        ("200 M.L.K. Blvd", ("M.L.K. Blvd", "200", "", "", None)),
+        ("Rua Alta, 100 - Centro", ("Rua Alta", "100", "", "Centro", None)),
+        ("Calle Mayor nº 45, 2ºizq", ("Calle Mayor", "45", "", "", None)),
+        ("140 Rue Haute Bât B esc 2", ("Rue Haute", "140", "", "", "B 2")),
+        ("Seven Sisters Road", ("Seven Sisters Road", "", "", "", None)),
         ("Lindenhof", ("Lindenhof", "", "", "", None)),
     ],
 )
