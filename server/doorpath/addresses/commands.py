@@ -16,6 +16,7 @@ from doorpath.addresses.importing.rows import RowCollector
 from doorpath.addresses.importing.writing import import_rows, refresh_statistics
 from doorpath.database import db
 from doorpath.organizations.models import Organization
+from doorpath.organizations.time_zones import get_country_names
 
 PREVIEW_COUNT = 10
 
@@ -45,11 +46,17 @@ def _parse_columns(columns: tuple[str, ...]) -> dict[str, str]:
     return overrides
 
 
-def _read_files(
-    organization: Organization, paths: tuple[Path, ...], columns: tuple[str, ...]
-) -> RowCollector:
+def _parse_country(code: str | None) -> str | None:
+    if code is not None and code.upper() not in get_country_names():
+        raise click.BadParameter(
+            f"{code!r} is not a two-letter country code such as DE.",
+            param_hint="--postcode-country",
+        )
+    return code and code.upper()
+
+
+def _read_files(collector: RowCollector, paths: tuple[Path, ...], columns: tuple[str, ...]) -> None:
     overrides = _parse_columns(columns)
-    collector = RowCollector(organization, report_progress)
     try:
         for path in paths:
             collector.read_file(path, overrides)
@@ -61,7 +68,6 @@ def _read_files(
         click.echo(f"Skipped {unlisted_count:,} more rows")
     if collector.store.row_count == 0:
         raise click.ClickException("No row has a valid address. Nothing was imported.")
-    return collector
 
 
 @contextmanager
@@ -93,14 +99,24 @@ def _describe_address(address: Address, country: str) -> str:
     help=f"Read FIELD from the column NAME; ignore it if NAME is empty. FIELD is one of "
     f"{', '.join(HEADER_NAMES)}.",
 )
+@click.option(
+    "--postcode-country",
+    metavar="CODE",
+    help="The country whose postcode length applies to rows that coordinates do not place in one.",
+)
 @_pause_garbage_collector()
 def import_addresses(
-    organization_id: UUID, files: tuple[Path, ...], dry_run: bool, columns: tuple[str, ...]
+    organization_id: UUID,
+    files: tuple[Path, ...],
+    dry_run: bool,
+    columns: tuple[str, ...],
+    postcode_country: str | None,
 ) -> None:
     """Import addresses from delimited text, spreadsheets or GeoJSON as draft buildings."""
     organization = _get_organization(organization_id)
     db.session.commit()  # Reading takes long, and needs no open transaction.
-    collector = _read_files(organization, files, columns)
+    collector = RowCollector(organization, report_progress, _parse_country(postcode_country))
+    _read_files(collector, files, columns)
 
     done_count = new_count = updated_count = unchanged_count = 0
     for plan, row_count in import_rows(organization, collector.store, dry_run):

@@ -68,11 +68,11 @@ class Building(Base):
             "lat",
             postgresql_where=text("status = 'available'"),
         ),
-        Index(None, "geocoder_id", postgresql_where=text("geocoder_id IS NOT NULL")),
+        Index(None, "organization_id", "geocoder_id"),
     )
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[UUID] = mapped_column(index=True)
+    organization_id: Mapped[UUID]
     formatted_address: Mapped[str]
     street: Mapped[str]
     house_number: Mapped[str]

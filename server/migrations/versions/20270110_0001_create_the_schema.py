@@ -300,14 +300,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'available'"),
     )
     op.create_index(
-        op.f("ix_buildings_geocoder_id"),
+        op.f("ix_buildings_organization_id_geocoder_id"),
         "buildings",
-        ["geocoder_id"],
+        ["organization_id", "geocoder_id"],
         unique=False,
-        postgresql_where=sa.text("geocoder_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_buildings_organization_id"), "buildings", ["organization_id"], unique=False
     )
     op.create_index(
         op.f("ix_buildings_street_section_id_number_key"),
@@ -726,12 +722,7 @@ def downgrade() -> None:
     op.drop_table("stop_tombstones")
     op.drop_table("stop_list_mutations")
     op.drop_index(op.f("ix_buildings_street_section_id_number_key"), table_name="buildings")
-    op.drop_index(op.f("ix_buildings_organization_id"), table_name="buildings")
-    op.drop_index(
-        op.f("ix_buildings_geocoder_id"),
-        table_name="buildings",
-        postgresql_where=sa.text("geocoder_id IS NOT NULL"),
-    )
+    op.drop_index(op.f("ix_buildings_organization_id_geocoder_id"), table_name="buildings")
     op.drop_index(
         "ix_buildings_available",
         table_name="buildings",

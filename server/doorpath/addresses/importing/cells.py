@@ -29,15 +29,6 @@ MAX_LENGTHS = {
     "id": 200,
 }
 
-# Countries whose postcodes can start with 0, which a numeric spreadsheet cell drops.
-POSTCODE_LENGTHS = (
-    dict.fromkeys(["AU", "DK", "NO", "NZ"], 4)
-    | dict.fromkeys(
-        ["DE", "ES", "FI", "FR", "IT", "KR", "LT", "MX", "MY", "PR", "TR", "UA", "US"], 5
-    )
-    | dict.fromkeys(["RO", "SG"], 6)
-)
-
 _MISSING_VALUES = frozenset({"", "-", "n/a", "#n/a", "null", "none", "nan", "\\n"})
 _TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'(\d.*)|(\d+)\.0""")
 _MONTH = "(jan|feb|mar|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)"
@@ -80,12 +71,6 @@ def read_source_id(value: object) -> str:
     return text if len(text) <= MAX_LENGTHS["id"] and text.isprintable() else ""
 
 
-def read_postcode(value: object, country: str) -> str:
-    text = read_text(value, "postcode")
-    is_numeric_cell = isinstance(value, int | float) and text.isdecimal()
-    return text.zfill(POSTCODE_LENGTHS.get(country, 0)) if is_numeric_cell else text
-
-
 def split_locality(postcode: str, city: str) -> tuple[str, str]:
     """Return the postcode and the city, also when `city` holds both, as in "01067 Aubach"."""
     match = None if postcode else _POSTCODE_AND_CITY_PATTERN.fullmatch(city)
@@ -104,6 +89,8 @@ def _list_keys(text: str) -> list[str]:
 def join_street(prefix: str, name: str, *endings: str) -> str:
     """Join "N", "Main" and "St", leaving out a part that `name` already has."""
 
+    if not prefix and not any(endings):
+        return name
     # The "North" of "N North Ave" and the "St" of "St Marks St" belong to the name.
     keys = _list_keys(name)
     has_prefix = len(keys) > 1 and keys[:1] == _list_keys(prefix)

@@ -1,6 +1,7 @@
 """Decides which imported rows are new buildings, changes to drafts, or already stored."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
@@ -14,7 +15,7 @@ from doorpath.addresses.importing.records import (
     load_source_records,
     load_street_records,
 )
-from doorpath.addresses.importing.store import RowStore
+from doorpath.addresses.importing.store import Row, RowStore
 
 # A source id proves little alone, because unrelated files number their rows 1, 2, 3. It gives a
 # draft another address only when the position stays within this distance.
@@ -28,6 +29,7 @@ class ImportedBuilding:
     """The rows that are one building, such as the units of one address."""
 
     address: Address
+    number_key: str
     source_ids: list[str]
 
 
@@ -46,18 +48,23 @@ class Plan:
 
 
 def _fill_blanks(address: Address, other: Address) -> Address:
+    if address == other:
+        return address
     located = address if address.lat is not None else other
     postcode, city = address.postcode or other.postcode, address.city or other.city
     return Address(address.street, address.house_number, postcode, city, located.lat, located.lng)
 
 
-def _merge_rows(rows: list[tuple[Address, str]]) -> dict[str, list[ImportedBuilding]]:
+def _merge_rows(rows: Iterable[Row]) -> dict[str, list[ImportedBuilding]]:
     """Group the rows of one street into buildings, by number key. Earlier rows take precedence."""
     buildings: dict[str, list[ImportedBuilding]] = defaultdict(list)
-    for address, source_id in rows:
-        building = ImportedBuilding(address, [source_id] if source_id else [])
-        buildings[address.number_key].append(building)
-    return {key: _merge_homonyms(items) if items[1:] else items for key, items in buildings.items()}
+    for _, number_key, source_id, fields in rows:
+        building = ImportedBuilding(Address(*fields), number_key, [source_id] if source_id else [])
+        buildings[number_key].append(building)
+    for number_key, homonyms in buildings.items():
+        if len(homonyms) > 1:
+            buildings[number_key] = _merge_homonyms(homonyms)
+    return buildings
 
 
 def _merge_homonyms(buildings: list[ImportedBuilding]) -> list[ImportedBuilding]:
@@ -103,7 +110,7 @@ class Planner:
                 if records is None:
                     unmatched += buildings
                     continue
-                present = Homonyms(record for record in records if not record.is_former)
+                present = Homonyms([record for record in records if not record.is_former])
                 former = [record for record in records if record.is_former]
                 for building in buildings:
                     address = building.address
@@ -145,14 +152,14 @@ class Planner:
 
     def _is_imported(self, address: Address) -> bool:
         rows = self.store.read_street(address.street_key)
-        return any(is_same_address(imported, address) for imported, _ in rows)
+        return any(is_same_address(Address(*fields), address) for *_, fields in rows)
 
 
 def _plan_match(plan: Plan, building: ImportedBuilding, record: Record) -> None:
     if not record.is_former:
-        known_ids = {record.source_id, *record.source_id_aliases}
-        new_ids = set(building.source_ids) - known_ids
-        plan.new_aliases.update((record.building_id, source_id) for source_id in new_ids)
+        for source_id in building.source_ids:
+            if source_id != record.source_id and source_id not in record.source_id_aliases:
+                plan.new_aliases.add((record.building_id, source_id))
     # Rows from another source than the draft's own only fill its blank fields.
     is_own_source = (
         not building.source_ids or not record.source_id or record.source_id in building.source_ids

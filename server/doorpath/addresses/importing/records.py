@@ -19,6 +19,8 @@ class Record:
 
     building_id: UUID
     address: Address
+    street_key: str
+    number_key: str
     is_editable: bool = False
     """True for the present address of a draft at version 0."""
     source_id: str | None = None
@@ -34,6 +36,8 @@ def _load_records(
     present_query = (
         select(
             Building.id,
+            StreetSection.street_key,
+            Building.number_key,
             is_editable,
             Building.geocoder_id,
             func.array(aliases.scalar_subquery()),
@@ -47,16 +51,15 @@ def _load_records(
         FormerAddress.building_id, *(getattr(FormerAddress, name) for name in Address._fields)
     ).where(FormerAddress.organization_id == organization_id, is_former)
     connection = db.session.connection()
-    return [
-        *(
-            Record(row[0], Address(*row[4:]), *row[1:4])
-            for row in connection.execute(present_query)
-        ),
-        *(
-            Record(row[0], Address(*row[1:]), is_former=True)
-            for row in connection.execute(former_query)
-        ),
+    records = [
+        Record(row[0], Address(*row[6:]), *row[1:6])
+        for row in connection.execute(present_query).all()
     ]
+    for building_id, *fields in connection.execute(former_query):
+        address = Address(*fields)
+        keys = address.street_key, address.number_key
+        records.append(Record(building_id, address, *keys, is_former=True))
+    return records
 
 
 def load_street_records(
@@ -69,7 +72,7 @@ def load_street_records(
         is_any_of(StreetSection.street_key, street_keys),
         is_any_of(FormerAddress.street_key, street_keys),
     ):
-        records[record.address.street_key, record.address.number_key].append(record)
+        records[record.street_key, record.number_key].append(record)
     return records
 
 

@@ -1,19 +1,18 @@
 """Turns the rows of a table into addresses with their source ids."""
 
 import csv
-from collections.abc import Callable, Hashable
+from collections.abc import Callable, Hashable, Iterator
 from functools import lru_cache
 from operator import itemgetter
 from pathlib import Path
 
-from doorpath.addresses.address import METERS_PER_DEGREE, Address, Position, measure_distance
+from doorpath.addresses.address import METERS_PER_DEGREE, Position, measure_distance
 from doorpath.addresses.importing.cells import (
     append_state_code,
     check_street,
     join_street,
     read_coordinate,
     read_house_number,
-    read_postcode,
     read_source_id,
     read_text,
     split_locality,
@@ -26,13 +25,17 @@ from doorpath.addresses.importing.columns import (
     normalize_header,
 )
 from doorpath.addresses.importing.errors import ImportFileError, RowError
-from doorpath.addresses.importing.store import RowStore
-from doorpath.addresses.importing.tables import Cells, Table, check_row_count, read_tables
+from doorpath.addresses.importing.footers import check_not_footer
+from doorpath.addresses.importing.postcodes import PostcodeRestorer
+from doorpath.addresses.importing.store import Row, RowStore
+from doorpath.addresses.importing.tables import Cells, Table, read_tables
 from doorpath.addresses.importing.whole_addresses import are_whole_addresses, split_address
-from doorpath.addresses.normalization import CACHE_SIZE
+from doorpath.addresses.normalization import normalize_house_number, normalize_street
 from doorpath.organizations.models import Organization
 
 MAX_REPORTED_ERRORS = 1000
+# A region has this many streets, postcodes or house numbers, in any order.
+CACHE_SIZE = 32_768
 # Coordinates count as swapped when they are far from the organization and near it if swapped.
 SWAPPED_NEAR_METERS = 100_000
 SWAPPED_NEAR_DEGREES = SWAPPED_NEAR_METERS / METERS_PER_DEGREE
@@ -56,48 +59,58 @@ def _read_position(lat_cell: object, lng_cell: object) -> tuple[float, float] | 
     return lat, lng
 
 
-def _create_row_reader(table: Table, country: str) -> Callable[[Cells], tuple[Address, str]]:
+def _create_row_reader(
+    table: Table, country: str, postcodes: PostcodeRestorer
+) -> Callable[[Cells], Row]:
     indexes, width = table.header.indexes, len(table.header.names)
     has_components = "street" in indexes
+    street_field = "street" if has_components else "address"
     number_field = "number" if "number" in indexes else "address"
     # An absent field reads the padding after the last column.
     select_cells = itemgetter(*(indexes.get(field, width) for field in HEADER_NAMES))
     padding = [""] * (width + 1)
 
     @lru_cache(maxsize=CACHE_SIZE)
-    def read_number(number: Hashable, suffix: Hashable) -> str:
+    def read_number(number: Hashable, suffix: Hashable) -> tuple[str, str]:
         texts = read_text(number, "number"), read_text(suffix, "suffix")
-        return read_house_number(*texts, number_field)
+        house_number = read_house_number(*texts, number_field)
+        return house_number, normalize_house_number(house_number)
 
     @lru_cache(maxsize=CACHE_SIZE)
     def read_street(
         street: Hashable, prefix: Hashable, street_type: Hashable, direction: Hashable
-    ) -> str:
-        name = check_street(read_text(street, "street"), "street" if has_components else "address")
+    ) -> tuple[str, str]:
+        name = check_street(read_text(street, "street"), street_field)
         endings = read_text(street_type, "type"), read_text(direction, "direction")
-        return join_street(read_text(prefix, "prefix"), name, *endings)
+        full_name = join_street(read_text(prefix, "prefix"), name, *endings)
+        return full_name, normalize_street(full_name)
 
     @lru_cache(maxsize=CACHE_SIZE)
     def read_locality(postcode: Hashable, city: Hashable) -> tuple[str, str]:
-        return split_locality(read_postcode(postcode, country), read_text(city, "city"))
+        return split_locality(read_text(postcode, "postcode"), read_text(city, "city"))
 
-    def read_row(cells: Cells) -> tuple[Address, str]:
+    def read_row(cells: Cells) -> Row:
         if len(cells) > width and not _is_blank(cells[width:]):
             raise RowError(f"it has {len(cells)} cells and the header has {width}")
         street, *affixes, number, suffix, text, postcode, city, state, lat, lng, source_id = (
             select_cells([*cells, *padding])
         )
+        if not (postcode or city or lat):
+            check_not_footer(read_text(street or text, street_field), street_field)
         if not has_components:
             parts = split_address(read_text(text, "address"), read_text(number, "number"), country)
             street, number = parts.street, parts.house_number
             postcode, city = postcode or parts.postcode, city or parts.city
-        street = read_street(street, *affixes)
+        street, street_key = read_street(street, *affixes)
         postcode, city = read_locality(postcode, city)
         lat, lng = _read_position(lat, lng)
-        if not postcode and lat is None:  # Only the state can tell two cities of one name apart.
+        if postcode.isdecimal():
+            postcode = postcodes.restore_zeros(postcode, city, lat, lng)
+        elif not postcode and lat is None:  # Only the state tells two cities of one name apart.
             city = append_state_code(city, read_text(state, "state"))
-        address = Address(street, read_number(number, suffix), postcode, city, lat, lng)
-        return address, read_source_id(source_id)
+        number, number_key = read_number(number, suffix)
+        fields = street, number, postcode, city, lat, lng
+        return street_key, number_key, read_source_id(source_id), fields
 
     return read_row
 
@@ -116,8 +129,14 @@ def _describe_error(table: Table, row_number: int, error: RowError) -> str:
 class RowCollector:
     """Reads files completely, so that a refused file stops the import before any write."""
 
-    def __init__(self, organization: Organization, report: Callable[[str], None]) -> None:
+    def __init__(
+        self,
+        organization: Organization,
+        report: Callable[[str], None],
+        postcode_country: str | None = None,
+    ) -> None:
         self.organization = organization
+        self.postcode_country = postcode_country
         self.centre = Position(organization.default_lat, organization.default_lng)
         self.report = report
         self.store = RowStore()
@@ -131,23 +150,27 @@ class RowCollector:
                 columns = ", ".join(f"{field}={names[index]}" for field, index in indexes.items())
                 self.report(f"Reading {table.name} with the columns {columns}")
                 check_unread_columns(table.header, overrides)
-                streets = self._read_table(table)
+                streets: set[str] = set()
+                self.store.add_rows(self._read_table(table, streets))
                 if "street" in indexes and "number" not in overrides:
                     self._check_number_column(table, streets)
         except (ImportFileError, OSError, UnicodeError, csv.Error) as error:
             raise ImportFileError(f"{path}: {error}") from None
 
-    def _read_table(self, table: Table) -> set[str]:
-        """Store the valid rows and return their streets."""
-        streets = set()
-        read_row = _create_row_reader(table, self.organization.country)
+    def _read_table(self, table: Table, streets: set[str]) -> Iterator[Row]:
+        """Yield the valid rows and add their streets to `streets`."""
+        postcodes = PostcodeRestorer(self.organization.country, self.postcode_country)
+        read_row = _create_row_reader(table, self.organization.country, postcodes)
         located_count, out_of_range_count = 0, 0
         for row_number, cells in enumerate(table.rows, table.first_row_number):
             try:
                 if isinstance(cells, RowError):
                     raise cells
-                address, source_id = read_row(cells)
-                self._check_axis_order(address, is_first=located_count == 0)
+                row = read_row(cells)
+                street, _, _, _, lat, lng = row[-1]
+                if lat is not None and lng is not None:
+                    self._check_axis_order(lat, lng, is_first=located_count == 0)
+                    located_count += 1
             except RowError as error:
                 out_of_range_count += isinstance(error, CoordinateRangeError)
                 if isinstance(cells, RowError) or not (
@@ -155,16 +178,14 @@ class RowCollector:
                 ):
                     self._add_error(_describe_error(table, row_number, error))
                 continue
-            located_count += address.lat is not None
-            streets.add(address.street)
-            self.store.add_row(address, source_id)
-            check_row_count(self.store.row_count)
+            streets.add(street)
+            yield row
+        postcodes.check_cities()
         if out_of_range_count > located_count:
             raise ImportFileError(
                 "the coordinates are projected or swapped: most are not WGS 84 degrees. Convert "
                 "them to EPSG:4326, or import without them with --column lat= --column lng="
             )
-        return streets
 
     def _check_number_column(self, table: Table, streets: set[str]) -> None:
         names, indexes = table.header.names, table.header.indexes
@@ -182,12 +203,12 @@ class RowCollector:
         if len(self.errors) < MAX_REPORTED_ERRORS:
             self.errors.append(description)
 
-    def _check_axis_order(self, address: Address, *, is_first: bool) -> None:
+    def _check_axis_order(self, lat: float, lng: float, *, is_first: bool) -> None:
         """Refuse the file if its first position is swapped, and the row if a later one is."""
-        lat, lng, centre = address.lat, address.lng, self.centre
-        if lat is None or lng is None or abs(lng - centre.lat) > SWAPPED_NEAR_DEGREES:
+        centre = self.centre
+        if abs(lng - centre.lat) > SWAPPED_NEAR_DEGREES:
             return
-        distance = measure_distance(centre, address.position) or 0
+        distance = measure_distance(centre, Position(lat, lng)) or 0
         swapped_distance = measure_distance(centre, Position(lng, lat)) or 0
         if distance > SWAPPED_FAR_METERS and swapped_distance < SWAPPED_NEAR_METERS:
             message = (

@@ -3,13 +3,14 @@
 from collections.abc import Callable, Iterable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from flask import current_app
 from sqlalchemy import func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from doorpath.addresses.address import Address, format_address
+from doorpath.addresses.bulk_insert import copy_rows
 from doorpath.addresses.identity import (
     add_former_address,
     build_address_columns,
@@ -19,7 +20,6 @@ from doorpath.addresses.identity import (
 from doorpath.addresses.importing.planning import ImportedBuilding, Plan, Planner, Update
 from doorpath.addresses.importing.store import Batch, RowStore
 from doorpath.addresses.models import SourceIdAlias
-from doorpath.addresses.sql import copy_rows
 from doorpath.addresses.street_index import index_streets
 from doorpath.buildings.models import Building, BuildingStatus
 from doorpath.database import db, disable_statement_timeout
@@ -28,6 +28,7 @@ from doorpath.organizations.models import Organization
 BATCH_ROW_COUNT = 10_000
 CONNECTION_COUNT = 4
 
+_ID_COUNTER_LENGTH = 3
 _COPIED_COLUMNS = (
     "id",
     "organization_id",
@@ -62,40 +63,42 @@ def _map_in_transactions(
         yield from executor.map(run_transaction, items)
 
 
-def _insert_buildings(
-    organization: Organization, buildings: list[ImportedBuilding]
-) -> set[tuple[UUID, str]]:
-    """Insert `buildings` as drafts and return the aliases of those with several source ids."""
-    section_ids = index_streets(organization.id, [building.address for building in buildings])
-    organization_id, country = str(organization.id), organization.country
+def _generate_ids(count: int) -> list[bytes]:
+    """Return UUIDs of one random prefix and a counter, which fill index pages in order."""
+    prefix = uuid4().bytes[:-_ID_COUNTER_LENGTH]
+    return [prefix + index.to_bytes(_ID_COUNTER_LENGTH) for index in range(count)]
+
+
+def _insert_buildings(organization: Organization, buildings: list[ImportedBuilding]) -> None:
+    """Insert `buildings` as drafts, with an alias for each source id after the first."""
+    organization_id, country = organization.id.bytes, organization.country
     status = BuildingStatus.DRAFT.value
-    aliases: set[tuple[UUID, str]] = set()
-
-    # One random prefix and a counter: a UUID for each row would double the time of this function.
-    id_prefix = uuid4().hex[:-6]
-
-    def generate_rows() -> Iterator[tuple[object, ...]]:
-        for index, (building, section_id) in enumerate(zip(buildings, section_ids, strict=True)):
-            building_id, address = f"{id_prefix}{index:06x}", building.address
-            own_id = building.source_ids[0] if building.source_ids else None
-            if len(building.source_ids) > 1:
-                aliases.update(
-                    (UUID(building_id), item) for item in building.source_ids if item != own_id
-                )
-            yield (
-                building_id,
-                organization_id,
-                status,
-                0,
-                own_id,
-                section_id,
-                address.number_key,
-                format_address(address, country),
-                *address,
-            )
-
-    copy_rows(Building, _COPIED_COLUMNS, generate_rows())
-    return aliases
+    building_ids = _generate_ids(len(buildings))
+    section_ids = index_streets(organization.id, [building.address for building in buildings])
+    rows = (
+        (
+            building_id,
+            organization_id,
+            status,
+            0,
+            building.source_ids[0] if building.source_ids else None,
+            section_id,
+            building.number_key,
+            format_address(building.address, country),
+            *building.address,
+        )
+        for building, building_id, section_id in zip(
+            buildings, building_ids, section_ids, strict=True
+        )
+    )
+    copy_rows(Building, _COPIED_COLUMNS, rows)
+    aliases = (
+        (organization_id, building_id, source_id)
+        for building, building_id in zip(buildings, building_ids, strict=True)
+        if len(building.source_ids) > 1
+        for source_id in set(building.source_ids) - {building.source_ids[0]}
+    )
+    copy_rows(SourceIdAlias, ("organization_id", "building_id", "source_id"), aliases)
 
 
 def _update_drafts(organization: Organization, updates: list[Update]) -> None:
@@ -112,15 +115,14 @@ def _update_drafts(organization: Organization, updates: list[Update]) -> None:
 
 
 def _apply_plan(organization: Organization, plan: Plan) -> None:
-    aliases = plan.new_aliases
     if plan.new_buildings:
-        aliases = aliases | _insert_buildings(organization, plan.new_buildings)
+        _insert_buildings(organization, plan.new_buildings)
     if plan.updates:
         _update_drafts(organization, plan.updates)
-    if aliases:
+    if plan.new_aliases:
         rows = [
             {"organization_id": organization.id, "building_id": building_id, "source_id": source_id}
-            for building_id, source_id in aliases
+            for building_id, source_id in plan.new_aliases
         ]
         db.session.execute(insert(SourceIdAlias).on_conflict_do_nothing(), rows)
 
