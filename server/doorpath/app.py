@@ -18,10 +18,11 @@ from doorpath.errors import register_error_handlers
 from doorpath.extensions import login_manager, migrate
 from doorpath.logs import configure_logging, register_request_logging
 from doorpath.mail import mail
-from doorpath.pool import ping_idle_connections
+from doorpath.pool import replace_closed_connections
 from doorpath.rate_limits import limiter
 from doorpath.realtime.server import init_realtime
 from doorpath.routing import apply_route_options
+from doorpath.timeouts import enforce_response_timeout
 
 MAX_BODY_BYTES = 256 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 3
@@ -51,7 +52,8 @@ def create_app(
 
     db.init_app(app)
     with app.app_context():
-        ping_idle_connections(db.engine)
+        enforce_response_timeout(db.engine, settings.database_statement_timeout_seconds)
+        replace_closed_connections(db.engine)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
     limiter.init_app(app)

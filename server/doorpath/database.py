@@ -7,9 +7,11 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, event, text
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
+
+from doorpath.timeouts import disable_timeouts
 
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
 
@@ -50,7 +52,7 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def disable_statement_timeout() -> None:
     """Lift the statement timeout for the current transaction, for imports and exports."""
-    db.session.execute(text("SET LOCAL statement_timeout = 0"))
+    disable_timeouts(db.session.connection())
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -1,10 +1,10 @@
 """Replaces pooled connections that the database has closed, for example by a restart.
 
-SQLAlchemy's `pool_pre_ping` adds a round trip to every request. A connection that worked a
-moment ago needs no ping: if it fails anyway, that request gets 503 and the pool is renewed.
+SQLAlchemy's `pool_pre_ping` adds a round trip to every request. An idle connection has input
+only when the server or a TCP keepalive has ended it, so only such a connection is pinged.
 """
 
-import time
+import select
 
 import psycopg
 from sqlalchemy import Engine, event
@@ -12,24 +12,22 @@ from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
 
-MAX_IDLE_SECONDS_WITHOUT_PING = 0.5
-CHECKIN_TIME_KEY = "checkin_time"
+
+def has_pending_input(connection: DBAPIConnection) -> bool:
+    # `select.select` refuses the descriptors above 1,023 that the socket process has.
+    poller = select.poll()
+    poller.register(connection.fileno(), select.POLLIN)
+    return bool(poller.poll(0))
 
 
-def ping_idle_connections(engine: Engine) -> None:
-    def record_checkin(_connection: DBAPIConnection | None, entry: ConnectionPoolEntry) -> None:
-        entry.info[CHECKIN_TIME_KEY] = time.monotonic()
-
-    def ping_if_idle(
-        connection: DBAPIConnection, entry: ConnectionPoolEntry, _proxy: PoolProxiedConnection
+def replace_closed_connections(engine: Engine) -> None:
+    def check_connection(
+        connection: DBAPIConnection, _entry: ConnectionPoolEntry, _proxy: PoolProxiedConnection
     ) -> None:
-        now = time.monotonic()
-        if now - entry.info.get(CHECKIN_TIME_KEY, now) <= MAX_IDLE_SECONDS_WITHOUT_PING:
-            return
         try:
-            engine.dialect.do_ping(connection)
+            if has_pending_input(connection):
+                engine.dialect.do_ping(connection)
         except psycopg.Error as error:
             raise InvalidatePoolError from error
 
-    event.listen(engine, "checkin", record_checkin)
-    event.listen(engine, "checkout", ping_if_idle)
+    event.listen(engine, "checkout", check_connection)

@@ -4,9 +4,10 @@ import os
 import shutil
 import signal
 import subprocess
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
+import psutil
 import psycopg
 from redis import Redis, RedisError
 
@@ -45,6 +46,20 @@ class PostgresServer(Process):
         super().start()
         wait_until(self._is_accepting_connections)
         return self
+
+    @contextmanager
+    def freeze(self):
+        """Suspend every process. Their TCP connections stay open."""
+        postmaster = psutil.Process(self.pid)
+        postmaster.suspend()
+        children = postmaster.children()
+        for child in children:
+            child.suspend()
+        try:
+            yield
+        finally:
+            for process in (*children, postmaster):
+                process.resume()
 
     def kill(self):
         """Stop without a checkpoint, so that the next start recovers as after a crash."""

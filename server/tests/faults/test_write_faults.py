@@ -108,6 +108,17 @@ def test_postgres_crashes_and_restarts(postgres, writer, writes):
     assert count_written_rows() == [BUILDING_COUNT] * 3
 
 
+def test_postgres_freezes_and_resumes(postgres, writer, writes):
+    def freeze_postgres():
+        with postgres.freeze():
+            wait_until(lambda: writer.failures.total() >= 2, timeout_seconds=60)
+
+    writer.write_during(writes, freeze_postgres)
+
+    assert writer.failures.keys() == {"service_unavailable"}
+    assert count_written_rows() == [BUILDING_COUNT] * 3
+
+
 @pytest.mark.parametrize(
     "signal_number", [signal.SIGKILL, signal.SIGSTOP], ids=["killed", "frozen"]
 )
