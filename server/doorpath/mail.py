@@ -3,11 +3,14 @@
 import smtplib
 import ssl
 from contextlib import closing, suppress
+from email.utils import parseaddr
+from uuid import NAMESPACE_URL, uuid4, uuid5
 
 import structlog
 from flask import current_app
 from flask_mail import Connection, Mail, Message
 
+from doorpath.config import get_settings
 from doorpath.outbox import DeferredError
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -44,14 +47,25 @@ class VerifiedMail(Mail):
 mail = VerifiedMail()
 
 
-def send_text_mail(recipient: str, subject: str, body: str) -> None:
+def build_message_id(message_key: str | None) -> str:
+    unique_part = uuid4() if message_key is None else uuid5(NAMESPACE_URL, message_key)
+    _, sender_address = parseaddr(get_settings().mail_default_sender)
+    return f"<{unique_part}@{sender_address.rpartition('@')[2]}>"
+
+
+def send_text_mail(recipient: str, subject: str, body: str, message_key: str | None = None) -> None:
     """Send a plain-text message.
+
+    Messages with the same `message_key` get the same Message-ID, by which a mailbox can drop
+    the repeat from a worker that died before it recorded the delivery.
 
     A permanent refusal of the recipient or the message is logged, since a retry cannot help.
     A temporary one raises `DeferredError`, and a failure of the server raises `OSError`.
     """
+    message = Message(subject=subject, recipients=[recipient], body=body)
+    message.msgId = build_message_id(message_key)
     try:
-        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+        mail.send(message)
     except smtplib.SMTPRecipientsRefused as error:
         [(status, _)] = error.recipients.values()
         handle_refusal(status)

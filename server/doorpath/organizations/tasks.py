@@ -29,7 +29,8 @@ def send_invitation_mail(membership: Membership) -> None:
     body = INVITATION_MAIL_BODY.format(
         organization_name=organization_name, role=ROLE_DESCRIPTIONS[membership.role], email=email
     )
-    send_text_mail(email, f"Join {organization_name} on Doorpath", body)
+    message_key = f"{membership.organization_id}/{email}/{membership.invitation_due_at}"
+    send_text_mail(email, f"Join {organization_name} on Doorpath", body, message_key)
     membership.invitation_due_at = None
 
 

@@ -1,7 +1,6 @@
 """Mail and live updates resume unaided after their services fail."""
 
 import signal
-from collections import Counter
 
 import pytest
 
@@ -51,10 +50,10 @@ def test_worker_is_killed_mid_task(worker, admin, connect, inbox):
     worker.start()
 
     wait_until_invitations_are_sent()
-    mail_counts = Counter(message["To"] for message in inbox)
-    assert mail_counts.keys() == set(emails)
-    # SMTP has no transactions: the message that was in flight can arrive twice.
-    assert mail_counts.total() <= len(emails) + 1
+    # SMTP has no transactions: the message that was in flight can arrive twice, with one id.
+    recipient_by_message_id = {message["Message-ID"]: message["To"] for message in inbox}
+    assert sorted(recipient_by_message_id.values()) == sorted(emails)
+    assert len(inbox) <= len(emails) + 1
 
 
 def test_smtp_stops_and_returns(worker, admin, connect, mail_server, inbox):

@@ -1,9 +1,9 @@
 import pytest
 from kombu.exceptions import OperationalError
 
-from doorpath.database import db
+from doorpath.database import db, get_current_time
 from doorpath.organizations.models import MembershipStatus
-from doorpath.organizations.tasks import send_invitations
+from doorpath.organizations.tasks import send_invitation_mail, send_invitations
 from tests.factories import create_membership, create_user
 from tests.helpers import create_user_client, record_statements, sign_in
 
@@ -133,6 +133,23 @@ def test_invitation_can_be_resent(invite, admin_client, inbox):
     assert [message["To"] for message in inbox] == [EMAIL, EMAIL]
 
 
+def test_resent_invitation_has_a_new_message_id(invite, admin_client, inbox):
+    admin_client.post(f"/organization/members/{invite().json['userId']}/resend-invitation")
+
+    assert inbox[0]["Message-ID"] != inbox[1]["Message-ID"]
+
+
+def test_mail_that_repeats_after_a_lost_commit_keeps_its_message_id(organization, inbox):
+    membership = create_membership(organization, invitation_due_at=get_current_time())
+    db.session.commit()
+    send_invitation_mail(membership)
+    db.session.rollback()
+
+    send_invitations()
+
+    assert inbox[0]["Message-ID"] == inbox[1]["Message-ID"]
+
+
 def test_name_with_line_breaks_and_markup_stays_text(organization, invite, inbox):
     organization.name = "Äö\r\nBcc: spy@example.com\u2028<a href='x'>{email}</a>"
     db.session.commit()
@@ -183,7 +200,7 @@ def test_deferred_invitation_does_not_block_later_ones(invite, mail_server, inbo
 def test_second_run_leaves_its_invitation_to_the_running_one(invite, monkeypatch):
     steps = []
 
-    def send_mail(recipient, _subject, _body):
+    def send_mail(recipient, _subject, _body, _message_key):
         steps.append(recipient)
         if recipient == EMAIL:
             invite("later@example.com")
