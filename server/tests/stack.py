@@ -87,7 +87,7 @@ class Stack:
             process.kill()
 
     def start_api(self, worker_count=1):
-        return self._start_gunicorn(f"--workers {worker_count} --threads 4 --preload")
+        return self._start_gunicorn(f"--workers {worker_count} --preload")
 
     def start_sockets(self):
         options = "--worker-class gevent --workers 1 --worker-connections 4000"

@@ -19,7 +19,7 @@ class EventPublisher(PubSubManager):  # type: ignore[misc]
     """Drops messages while Redis fails.
 
     A timeout suspends publishing, because writes that each wait for a frozen Redis would
-    occupy every request thread.
+    occupy every API worker.
     """
 
     def __init__(self, url: str, channel: str) -> None:
