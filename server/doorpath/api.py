@@ -24,7 +24,7 @@ class Api(OpenAPI):
     def __init__(self) -> None:
         super().__init__(
             "doorpath",
-            info=Info(title="Doorpath API", version="0.1.0"),
+            info=Info(title="Doorpath API", version="1.0.0"),
             security_schemes={
                 "sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
                 "organizationId": {"type": "apiKey", "in": "header", "name": ORGANIZATION_HEADER},

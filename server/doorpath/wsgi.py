@@ -2,9 +2,12 @@
 
 import gc
 
-from doorpath.app import create_app
+# Start-up objects never become garbage. Scanning them would slow the start and pause requests.
+gc.disable()
+
+from doorpath.app import create_app  # noqa: E402
 
 app = create_app()
 
-# Start-up objects never become garbage, and scanning them would pause requests.
 gc.freeze()
+gc.enable()
