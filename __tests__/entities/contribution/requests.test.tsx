@@ -56,6 +56,21 @@ describe('Request data', () => {
     ]);
   });
 
+  test('an offline request is no report when directions arrive first', async () => {
+    const app = new TestApp();
+    const building = app.addBuilding({directions: null});
+    await app.start();
+    await openAddress('Mill Lane 12');
+    await app.device.setOnline(false);
+    await pressButton('Request data');
+
+    building.version = 1;
+    await app.device.setOnline(true);
+    await advanceTime(100);
+
+    expect(app.api.contributions.items).toMatchObject([{baseVersion: 0}]);
+  });
+
   test('an offline request is sent when the connection returns', async () => {
     const app = new TestApp();
     app.addBuilding({directions: null});

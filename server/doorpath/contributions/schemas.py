@@ -57,6 +57,11 @@ class RequestSubmission(BaseSubmission):
     """
 
     type: Literal["request"]
+    base_version: Version | None = Field(
+        None,
+        description="0 when the author saw no directions. "
+        "Directions that exist when the request arrives then resolve it.",
+    )
     address_text: AddressText | None = None
     payload: RequestPayload | None = None
 

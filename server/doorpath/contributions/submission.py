@@ -19,7 +19,7 @@ from doorpath.contributions.reading import build_is_own
 from doorpath.contributions.request_subjects import find_request_subject
 from doorpath.contributions.schemas import DirectionsSubmission, RequestSubmission
 from doorpath.contributions.targets import find_target_building, get_building
-from doorpath.database import db
+from doorpath.database import db, get_current_time
 from doorpath.errors import ConflictError, ForbiddenError, NotFoundError, ValidationFailedError
 from doorpath.photos.service import lock_readable_photos
 from doorpath.realtime.events import emit_to_admins
@@ -86,7 +86,11 @@ def _add_request(member: Member, contribution: Contribution, submission: Request
     if isinstance(subject, Building):
         contribution.building_id = subject.id
         contribution.formatted_address = subject.formatted_address
-        contribution.base_version = subject.version
+        if subject.version > 0 and submission.base_version == 0:
+            contribution.base_version = 0
+            contribution.resolved_at = get_current_time()
+        else:
+            contribution.base_version = subject.version
     else:
         earlier_requests = list_typed_requests(member.organization_id, subject.address)
         contribution.typed_address_id = (

@@ -188,6 +188,16 @@ def test_pending_request_is_resolved_by_approved_directions(courier_client, admi
     assert admin_client.get(f"/contributions/{request_id}").json["resolvedAt"] is not None
 
 
+def test_request_that_arrives_after_the_directions_is_resolved(organization, courier_client):
+    building = create_available_building(organization)
+    request = build_request(buildingId=str(building.id), baseVersion=0)
+
+    contribution = courier_client.post("/contributions", json=request).json
+
+    assert contribution["baseVersion"] == 0
+    assert contribution["resolvedAt"] is not None
+
+
 def test_dismissal_removes_only_that_address(organization, courier_client, admin_client):
     building_id = create_building(organization).id
     publish_contribution(admin_client, build_request(building_id), courier_client)

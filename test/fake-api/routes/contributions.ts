@@ -88,7 +88,6 @@ export function addContributionRoutes({
     const isRequest = submission.type === 'request';
     const payload = isRequest ? null : toBuildingData(submission.payload);
     const typedText = isRequest ? submission.addressText : null;
-    const editedVersion = isRequest ? null : submission.baseVersion;
     const item: FakeContribution = {
       id: submission.id ?? createUuid(),
       organizationId: organization.id,
@@ -98,7 +97,7 @@ export function addContributionRoutes({
       formattedAddress: payload
         ? formatAddress(payload.building)
         : (building?.formattedAddress ?? typedText ?? ''),
-      baseVersion: editedVersion ?? building?.version ?? 0,
+      baseVersion: submission.baseVersion ?? building?.version ?? 0,
       base: building ? toVersion(building) : null,
       payload,
       author: {id: user.id, displayName: user.displayName},

@@ -40,6 +40,7 @@ export function useDataRequest({
         submission: {
           id: createUuid(),
           type: 'request',
+          baseVersion: 0,
           buildingId,
           addressText,
         },
