@@ -7,10 +7,14 @@ import {
   type OrganizationOptions,
   type TestOrganization,
 } from './devServer';
+import {HangMonitor} from './hangMonitor';
 import type {SceneOptions} from './sceneOptions';
+
+const hangTimeoutMs = 30_000;
 
 interface Fixtures extends SceneOptions {
   consoleMonitor: ConsoleMonitor;
+  hangMonitor: HangMonitor;
   /** The phone that shows `page`. */
   device: Device;
   /** Adds a phone with its own storage. */
@@ -37,15 +41,30 @@ export const test = base.extend<Fixtures>({
     {auto: true},
   ],
 
+  hangMonitor: [
+    async ({page}, provide) => {
+      const monitor = new HangMonitor(hangTimeoutMs);
+      await monitor.watch(page);
+      await provide(monitor);
+      const reports = await monitor.stop();
+      if (reports.length > 0) {
+        throw new Error(reports.join('\n\n'));
+      }
+    },
+    {auto: true},
+  ],
+
   device: ({page}, provide) => provide(new Device(page)),
 
-  async createDevice({browser, consoleMonitor}, provide) {
+  async createDevice({browser, consoleMonitor, hangMonitor}, provide) {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       consoleMonitor.watch(context);
-      return new Device(await context.newPage());
+      const page = await context.newPage();
+      await hangMonitor.watch(page);
+      return new Device(page);
     });
     await Promise.all(contexts.map(context => context.close()));
   },
