@@ -158,9 +158,10 @@ export function addOrganizationRoutes({
     ({organization, path}) => {
       const membership = getMembership(organization.id, path.id);
       refuseLastAdmin(membership);
-      const isKept = (other: FakeMembership): boolean => other !== membership;
-      database.memberships = database.memberships.filter(isKept);
-      state.invitations = state.invitations.filter(isKept);
+      const isRetained = (other: FakeMembership): boolean =>
+        other !== membership;
+      database.memberships = database.memberships.filter(isRetained);
+      state.invitations = state.invitations.filter(isRetained);
     },
   );
 

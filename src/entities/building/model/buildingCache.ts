@@ -35,9 +35,9 @@ export interface BuildingCache {
    * Resolves with whether all of it is now on the phone.
    */
   save(building: Building): Promise<boolean>;
-  /** Removes expired buildings, and every photo that no building or `keptPhotoId` uses. */
-  prune(keptPhotoId: string | null): Promise<void>;
-  clear(keptPhotoId: string | null): Promise<void>;
+  /** Removes expired buildings, and every photo that no building or `retainedPhotoId` uses. */
+  prune(retainedPhotoId: string | null): Promise<void>;
+  clear(retainedPhotoId: string | null): Promise<void>;
   getByteCount(): Promise<number>;
 }
 
@@ -179,17 +179,17 @@ export function createBuildingCache({
       }
       return isStored;
     },
-    prune(keptPhotoId) {
-      const isKept = (id: string): boolean => {
+    prune(retainedPhotoId) {
+      const isRetained = (id: string): boolean => {
         const entry = entries.getState()[id];
         return entry !== undefined && isReadable(entry);
       };
-      removeBuildings(buildingStorage.getKeys().filter(id => !isKept(id)));
-      return removeUnusedPhotos(photoId => photoId !== keptPhotoId);
+      removeBuildings(buildingStorage.getKeys().filter(id => !isRetained(id)));
+      return removeUnusedPhotos(photoId => photoId !== retainedPhotoId);
     },
-    clear(keptPhotoId) {
+    clear(retainedPhotoId) {
       removeBuildings(buildingStorage.getKeys());
-      return removeUnusedPhotos(photoId => photoId !== keptPhotoId);
+      return removeUnusedPhotos(photoId => photoId !== retainedPhotoId);
     },
     async getByteCount() {
       const textLength = buildingStorage

@@ -140,7 +140,7 @@ function diffItems<Item extends {id: string}>(
   const movedIds = findMoves(current ?? [], proposed);
   const authorsMovedIds = base ? findMoves(base, proposed) : movedIds;
 
-  const keptAndAdded = proposed.map(item => {
+  const proposedDiffs = proposed.map(item => {
     const currentItem = findItem(current, item);
     const baseItem = findItem(base, item);
     return currentItem
@@ -154,7 +154,7 @@ function diffItems<Item extends {id: string}>(
         )
       : createWholeItemDiff('added', item, baseItem !== undefined);
   });
-  const removed = (current ?? [])
+  const removedDiffs = (current ?? [])
     .filter(item => !findItem(proposed, item))
     .map(item => {
       const baseItem = findItem(base, item);
@@ -162,7 +162,7 @@ function diffItems<Item extends {id: string}>(
         !baseItem || findChangedFields(baseItem, item, fields).length > 0;
       return createWholeItemDiff('removed', item, !!base && isNewerThanBase);
     });
-  return [...keptAndAdded, ...removed];
+  return [...proposedDiffs, ...removedDiffs];
 }
 
 function findMovedMarkers(before: Marker[], after: Marker[]): Set<string> {

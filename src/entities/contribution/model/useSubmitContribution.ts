@@ -40,7 +40,7 @@ export function useSubmitContribution(): (options: SubmitOptions) => void {
     );
 
     const droppedPhotos = (refusedEntry?.payload.localPhotos ?? []).filter(
-      photo => !localPhotos.some(keptPhoto => keptPhoto.id === photo.id),
+      photo => !localPhotos.some(localPhoto => localPhoto.id === photo.id),
     );
     Promise.allSettled(droppedPhotos.map(photo => photos.remove(photo)));
   };

@@ -97,11 +97,11 @@ export async function openSessionStore(
     });
   }
 
-  /** Erases `areaNames` in each organization of `session` but `keptIds`. */
+  /** Erases `areaNames` in each organization of `session` but `excludedIds`. */
   async function erasePartitions(
     {account, organizationId}: Pick<Session, 'account' | 'organizationId'>,
     areaNames: AreaName[],
-    keptIds: string[] = [],
+    excludedIds: string[] = [],
   ): Promise<void> {
     if (!account) {
       return;
@@ -114,7 +114,7 @@ export async function openSessionStore(
     ];
     await Promise.allSettled(
       knownIds
-        .filter(id => !keptIds.includes(id))
+        .filter(id => !excludedIds.includes(id))
         .map(id => partitions.erase(userId, id, areaNames)),
     );
   }
