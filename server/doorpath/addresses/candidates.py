@@ -1,6 +1,6 @@
 """The queries that fetch candidate streets and buildings. Each is built once and is bounded."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, NamedTuple
 
 from sqlalchemy import (
@@ -11,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Subquery,
     Text,
+    TextualSelect,
     Uuid,
     and_,
     any_,
@@ -33,6 +34,7 @@ from doorpath.addresses.sql import (
     build_distance,
     build_record_set,
     inline_number,
+    precompile_query,
 )
 from doorpath.auth.identity import Member
 from doorpath.buildings.availability import build_member_parameters, select_with_availability
@@ -106,9 +108,12 @@ def _build_distance_cost(
 
 def _select_sections(*, by_postcode: bool, limit: int) -> Subquery:
     """Select the best `limit` street sections of the parameter `lookups`."""
-    lookups = build_record_set(
+    lookups: FromClause = build_record_set(
         "lookups", lookup_index=Integer, key=Text, base_number=Text, cost=Float
     )
+    if by_postcode:
+        # PostgreSQL otherwise expects 100 prefixes, and at that cost plans each execution anew.
+        lookups = select(lookups).limit(inline_number(1)).subquery("lookup")
     section = aliased(StreetSection, name="s")
     is_named = or_(
         _is_in_list(section.city_key, "city_keys"),
@@ -211,7 +216,7 @@ def _build_exact_query(*, by_postcode: bool) -> AnySelect:
 
 
 def _build_street_name_query() -> AnySelect:
-    prefixes = build_record_set("prefixes", prefix=Text, is_nearby=Integer)
+    prefixes = build_record_set("prefixes", prefix=Text, flags=Integer)
     terms = (
         select(StreetTerm.street)
         .where(
@@ -223,7 +228,7 @@ def _build_street_name_query() -> AnySelect:
         .lateral("terms")
     )
     return (
-        select(terms.c.street, func.max(prefixes.c.is_nearby))
+        select(terms.c.street, func.bit_or(prefixes.c.flags).label("flags"))
         .select_from(prefixes.join(terms, true()))
         .group_by(terms.c.street)
     )
@@ -245,18 +250,21 @@ def _build_city_query() -> AnySelect:
 
 
 _BUILDING_QUERIES = {
-    (by_postcode, by_number): _build_building_query(by_postcode=by_postcode, by_number=by_number)
+    (by_postcode, by_number): precompile_query(
+        _build_building_query(by_postcode=by_postcode, by_number=by_number)
+    )
     for by_postcode in (False, True)
     for by_number in (False, True)
 }
 _EXACT_QUERIES = {
-    by_postcode: _build_exact_query(by_postcode=by_postcode) for by_postcode in (False, True)
+    by_postcode: precompile_query(_build_exact_query(by_postcode=by_postcode))
+    for by_postcode in (False, True)
 }
-_STREET_NAME_QUERY = _build_street_name_query()
-_CITY_QUERY = _build_city_query()
+_STREET_NAME_QUERY = precompile_query(_build_street_name_query())
+_CITY_QUERY = precompile_query(_build_city_query())
 
 
-def _fetch_rows(query: AnySelect, member: Member, **parameters: object) -> Sequence[AnyRow]:
+def _fetch_rows(query: TextualSelect, member: Member, **parameters: object) -> Sequence[AnyRow]:
     return (
         db.session.connection().execute(query, build_member_parameters(member) | parameters).all()
     )
@@ -267,7 +275,7 @@ def fetch_buildings(
 ) -> Sequence[AnyRow]:
     """Fetch the best buildings of `lookups`, which either all have a base number or none has.
 
-    With `by_postcode`, each `street_key` is the prefix of a postcode key instead.
+    With `by_postcode`, there is one lookup, whose `street_key` is the prefix of a postcode key.
     """
     return _fetch_rows(
         _BUILDING_QUERIES[by_postcode, bool(lookups[0].base_number)],
@@ -295,16 +303,11 @@ def fetch_exact_buildings(
     return _fetch_rows(_EXACT_QUERIES[by_postcode], member, lookups=lookups) if lookups else []
 
 
-def fetch_street_names(
-    member: Member, prefixes: set[str], nearby_prefixes: set[str]
-) -> dict[str, bool]:
-    """Map each street name under the term prefixes to whether one of `nearby_prefixes` has it."""
-    records = [
-        {"prefix": prefix, "is_nearby": int(prefix in nearby_prefixes)}
-        for prefix in prefixes | nearby_prefixes
-    ]
-    rows = _fetch_rows(_STREET_NAME_QUERY, member, prefixes=records)
-    return {street: bool(is_nearby) for street, is_nearby in rows}
+def fetch_street_names(member: Member, flags_by_prefix: Mapping[str, int]) -> dict[str, int]:
+    """Map each street name under the term prefixes to the bitwise OR of their flags."""
+    prefixes = [{"prefix": prefix, "flags": flags} for prefix, flags in flags_by_prefix.items()]
+    rows = _fetch_rows(_STREET_NAME_QUERY, member, prefixes=prefixes) if prefixes else ()
+    return {row.street: row.flags for row in rows}
 
 
 def fetch_known_cities(member: Member, city_keys: Iterable[str]) -> frozenset[str]:

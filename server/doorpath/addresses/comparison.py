@@ -10,7 +10,7 @@ from doorpath.addresses.normalization import Token, Word, get_city_word
 from doorpath.addresses.parser import ParsedAddress, Reading
 from doorpath.addresses.sql import AnyRow
 from doorpath.addresses.units import is_unit_listed
-from doorpath.addresses.vocabulary import DIRECTIONS, LEGAL_FORMS
+from doorpath.addresses.vocabulary import DIRECTIONS, LEGAL_FORMS, PARTICLES
 
 
 class NumberFit(IntEnum):
@@ -79,10 +79,16 @@ def _check_street_start(reading: Reading, names_city: bool) -> Boundary:
         return Boundary.CLEAR
     is_hyphenated = reading.street[0].separator == "-"
     # As for the record "2e Hugostraat 5" and the text "1e Hugostraat 5".
-    first, second, *_ = reading.leading + reading.street
+    tokens = reading.leading + reading.street
+    first, second, *_ = tokens
     is_ordinal = len(reading.leading) <= 2 and first.is_number and not second.separator
     is_number_word = not previous.is_number and previous.word.canonical.isdigit()
-    is_inside_name = is_hyphenated or is_ordinal or is_number_word or previous.word.is_generic
+    # As for the record "Rue du Moulin 9" and the text "Rue Haute du Moulin 9".
+    segment_start = tokens[reading.layout.street_range.start]
+    lacks_type = segment_start.word.is_street_type and reading.words[0].folded in PARTICLES
+    is_inside_name = (
+        is_hyphenated or is_ordinal or is_number_word or lacks_type or previous.word.is_generic
+    )
     return Boundary.INSIDE_NAME if is_inside_name else Boundary.UNCLEAR
 
 
@@ -108,7 +114,9 @@ def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
         return Boundary.INSIDE_NAME
     if following.is_set_apart:
         return Boundary.CLEAR
-    words = [token.word for token in reading.street]
+    words = reading.words
+    if all(word.canonical in DIRECTIONS for word in words):
+        return Boundary.INSIDE_NAME
     is_complete = _ends_street_name(words[-1]) and any(word.is_street_type for word in words)
     if is_complete and not following.is_number and following.word.canonical != "st":
         return Boundary.CLEAR
@@ -119,9 +127,10 @@ def _check_street_end(reading: Reading, names_city: bool) -> Boundary:
 def _check_boundary(reading: Reading, locality: TypedLocality, city_key: str) -> Boundary:
     if not reading.leading and not reading.trailing:
         return Boundary.CLEAR
-    city_words = city_key.split() if is_city_named(locality, city_key) else [""]
-    names = {city_key, *get_city_aliases(city_key)} if city_words[0] else set()
-    city_precedes = bool(reading.leading) and get_city_word(reading.leading[-1]) == city_words[-1]
+    names = {city_key, *get_city_aliases(city_key)} if is_city_named(locality, city_key) else set()
+    city_precedes = bool(reading.leading) and any(
+        name.rpartition(" ")[2] == get_city_word(reading.leading[-1]) for name in names
+    )
     city_follows = bool(reading.trailing) and any(
         name.partition(" ")[0] == get_city_word(reading.trailing[0]) for name in names
     )

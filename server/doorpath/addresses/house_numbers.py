@@ -45,7 +45,7 @@ def find_number_start(tokens: list[Token], index: int) -> int | None:
     if previous.is_number:
         return None if is_attached(token) else index
     has_letter_prefix = len(previous.word.folded) == 1 and token.separator == ""
-    if has_letter_prefix or previous.word.folded == "вл":
+    if has_letter_prefix or previous.word.canonical == "vl":
         is_continuation = index > 1 and tokens[index - 2].is_number and is_attached(previous)
         return None if is_continuation else index - 1
     return index

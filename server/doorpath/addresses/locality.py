@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Iterator, Sequence
 from enum import IntEnum
+from itertools import accumulate
 from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
@@ -99,8 +100,8 @@ def _list_phrases(tokens: list[Token]) -> set[str]:
     """Return the runs of words that start a segment: "York" is no phrase of "New York"."""
     phrases: set[str] = set()
     for words in _list_segments(tokens):
-        phrases.update(" ".join(words[:length]) for length in range(1, len(words) + 1))
-        phrases |= get_city_aliases(" ".join(words))
+        runs = list(accumulate(words, "{} {}".format))
+        phrases.update(runs, get_city_aliases(runs[-1]))
     return phrases
 
 
@@ -165,7 +166,7 @@ def read_locality(
         postcode=postcode[0] if postcode else None,
         city_tokens=trailing if has_city else [],
         # Next to a trailing city, leading words such as "Berlin Bakery" are a company.
-        phrases=frozenset(_list_phrases(trailing) | _list_phrases([] if has_city else leading)),
+        phrases=frozenset(_list_phrases(trailing if has_city else leading + trailing)),
         has_leading_city=(
             bool(known_cities)
             and not has_city

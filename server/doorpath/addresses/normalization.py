@@ -56,7 +56,9 @@ _PUNCTUATED_TYPE = (
     rf"(?=\w\w?[^\w ])(?:{join_alternatives(_PUNCTUATED_TYPES)})"
     rf"(?:(?<=\w)(?!\w)|(?<!\w)(?= ?{_LETTER}{{2}}))"
 )
-_TOKEN_PATTERN = re.compile(rf"{_ORDINAL}|\d+|{_PUNCTUATED_TYPE}|{_LETTER}+", re.IGNORECASE)
+_TOKEN_PATTERN = re.compile(
+    rf"{_ORDINAL}|\d+|{_PUNCTUATED_TYPE}|(?:[^\W\d_]+|(?!\d){_MARK})+", re.IGNORECASE
+)
 _DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
 _UMLAUT_DIGRAPH_PATTERN = re.compile(r"(?<=[aou])e+")
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^a-z0-9]")
@@ -110,24 +112,31 @@ class Token(NamedTuple):
 
 def clean_text(text: str) -> str:
     """Return `text` on one line, without control characters or compatibility forms."""
+    if text.isascii() and text.isprintable():
+        return " ".join(text.split())
     if len(lines := text.splitlines()) > 1:
         text = ", ".join(filter(None, (line.strip(" \t,") for line in lines)))
     text = text.translate(_CHARACTER_REPLACEMENTS)
     return " ".join(unicodedata.normalize("NFKC", text).split())
 
 
-def _fold_text(text: str) -> str:
+def fold_text(text: str) -> str:
+    """Return `text` in lower case and without diacritics."""
+    if text.isascii():
+        return text.lower()
     decomposed = unicodedata.normalize("NFD", text.lower())
     return unicodedata.normalize("NFC", _DIACRITIC_PATTERN.sub("", decomposed))
 
 
 def _transliterate_text(text: str) -> str:
+    if text.isascii() and text.isalnum():
+        return text.lower()
     return _NON_ALPHANUMERIC_PATTERN.sub("", anyascii(text).lower())
 
 
 def _index_spellings(groups: dict[str, tuple[str, ...]]) -> dict[str, str]:
     return {
-        _fold_text(spelling): canonical
+        fold_text(spelling): canonical
         for canonical, spellings in groups.items()
         for spelling in spellings
     }
@@ -147,7 +156,7 @@ def split_compound(word: str) -> tuple[str, str]:
 
 @lru_cache(maxsize=CACHE_SIZE)
 def normalize_word(text: str) -> Word:
-    folded = _fold_text(text)
+    folded = fold_text(text)
     if digits := _DIGITS_PATTERN.match(folded):
         return Word(folded, _transliterate_text(digits[0]).lstrip("0") or "0")
     if canonical := _CANONICAL_WORDS.get(folded):
@@ -164,9 +173,10 @@ def tokenize_text(text: str) -> list[Token]:
     for match in _TOKEN_PATTERN.finditer(text):
         start, end = match.span()
         value = match[0]
-        separator = text[previous_end:start]
-        tokens.append(Token(normalize_word(value), separator, start, end, value.isdecimal()))
-        previous_end = end
+        word = normalize_word(value)
+        if word.folded:  # A diacritic without a letter is no word.
+            tokens.append(Token(word, text[previous_end:start], start, end, value.isdecimal()))
+            previous_end = end
     return tokens
 
 
@@ -209,7 +219,8 @@ def split_words(text: str) -> tuple[Word, ...]:
 def is_abbreviation(short: str, full: str) -> bool:
     """Return whether `short` is the first letter of `full` and some others, in their order."""
     return (
-        short[:1] == full[:1]
+        bool(short)
+        and short[0] == full[:1]
         and len(full) - len(short) >= min(len(short), 2)
         and not full[0].isdigit()
         and LCSseq.similarity(short, full) == len(short)

@@ -8,6 +8,7 @@ decide between them.
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from doorpath.addresses.house_numbers import (
     HouseNumber,
@@ -17,6 +18,7 @@ from doorpath.addresses.house_numbers import (
     list_house_numbers,
 )
 from doorpath.addresses.normalization import (
+    CACHE_SIZE,
     Token,
     Word,
     build_name_key,
@@ -39,7 +41,7 @@ NUMBER_WORD_PLAUSIBILITY = -0.5
 
 ALPHANUMERIC_POSTCODE = r"[a-z]{1,2}\d[a-z\d]?[ ]?\d[a-z]{2}|[a-z]\d[a-z][ ]?\d[a-z]\d"
 _ALPHANUMERIC_POSTCODE_PATTERN = re.compile(rf"\b(?:{ALPHANUMERIC_POSTCODE})\b", re.IGNORECASE)
-_FIELD_SEPARATOR_PATTERN = re.compile(r" *(?:\t|\||;(?!\d| \d{1,3}\b))[\t ]*")
+_FIELD_SEPARATOR_PATTERN = re.compile(r"[\t|;](?<!\d;(?=\d| \d{1,3}\b))[\t ]*")
 
 
 @dataclass(slots=True)
@@ -87,6 +89,7 @@ class ParsedAddress:
     readings: list[Reading]
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def has_street_type(word: Word) -> bool:
     """Return whether `word` is a street type or a compound that ends in one."""
     return (
@@ -114,13 +117,10 @@ def _find_segment_end(tokens: list[Token], start: int) -> int:
     return end
 
 
-def _rate_layout(tokens: list[Token], number: range, street: range) -> float:
+def _rate_layout(tokens: list[Token], number: range, street: range, is_first_number: bool) -> float:
     start, end = min(number.start, street.start), max(number.stop, street.stop)
-    digit_count = max(len(token.word.folded) for token in tokens[number.start : number.stop])
-    is_first_number = not any(
-        tokens[index].is_number and not starts_ordinal(tokens, index)
-        for index in range(number.start)
-    )
+    street_words = [token.word for token in tokens[street.start : street.stop]]
+    digit_count = max([len(token.word.folded) for token in tokens[number.start : number.stop]])
     is_ordinal = starts_ordinal(tokens, number.start) and any(
         token.is_number and len(token.word.folded) < 4 for token in tokens[number.stop :]
     )
@@ -131,14 +131,14 @@ def _rate_layout(tokens: list[Token], number: range, street: range) -> float:
     last = tokens[number.stop - 1]
     takes_direction = last.separator == " " and last.word.canonical in DIRECTIONS
     return (
-        1.5 * any(has_street_type(tokens[index].word) for index in street)
+        1.5 * any(map(has_street_type, street_words))
         + 2.0 * (_starts_segment(tokens, start) and ends_segment)
         + 1.0 * (number.start == 0)
         + 0.5 * is_street_first
         - 4.0 * is_postcode_like
         - 1.25 * (not is_first_number)
         - 1.0 * (takes_direction and not is_street_first)
-        - 1.0 * all(tokens[index].word.is_generic for index in street)
+        - 1.0 * all(word.is_generic for word in street_words)
         - 1.0 * is_day_of_month
         - 2.0 * is_ordinal
         - 0.5 * _starts_segment(tokens, max(number.start, street.start))
@@ -157,9 +157,12 @@ def _follows_number_marker(tokens: list[Token], index: int) -> bool:
 def _list_layouts(text: str, tokens: list[Token], country: str | None) -> Iterator[Layout]:
     postcode = _ALPHANUMERIC_POSTCODE_PATTERN.search(text)
     postcode_offsets = range(*postcode.span()) if postcode else range(0)
-    for index, token in enumerate(tokens):
+    number_indexes = [index for index, token in enumerate(tokens) if token.is_number]
+    cardinal_indexes = (index for index in number_indexes if not starts_ordinal(tokens, index))
+    first_cardinal_index = next(cardinal_indexes, len(tokens))
+    for index in number_indexes:
         start = find_number_start(tokens, index)
-        if start is None or token.start in postcode_offsets:
+        if start is None or tokens[index].start in postcode_offsets:
             continue
         ends = find_number_ends(text, tokens, index)
         outer_start = start - _follows_number_marker(tokens, start)
@@ -178,7 +181,8 @@ def _list_layouts(text: str, tokens: list[Token], country: str | None) -> Iterat
                 continue
             number = range(outer_start, end)
             numbers = list_house_numbers(text, tokens[start:end], country)
-            yield Layout(numbers, number, street, _rate_layout(tokens, number, street))
+            plausibility = _rate_layout(tokens, number, street, index <= first_cardinal_index)
+            yield Layout(numbers, number, street, plausibility)
 
 
 def _list_street_ranges(tokens: list[Token], layout: Layout) -> list[range]:

@@ -6,9 +6,7 @@ A word that is also the name of a well-known town does not belong here.
 from doorpath.addresses.vocabulary import LEGAL_FORMS, parse_words
 
 # Words that start an instruction even in the middle of a segment.
-REQUEST_WORDS = parse_words(
-    "please pls plz leave knock bitte klingeln svp aub graag proszę пожалуйста"
-)
+REQUEST_WORDS = parse_words("please pls leave knock bitte klingeln svp aub graag proszę пожалуйста")
 
 # Words that make a segment an instruction when only `FILLER_WORDS` precede them.
 INSTRUCTION_WORDS = REQUEST_WORDS | parse_words(
@@ -19,7 +17,7 @@ INSTRUCTION_WORDS = REQUEST_WORDS | parse_words(
     packages beware upstairs downstairs basement near opposite opp behind note notes
     klingel anrufen abgeben abstellen nachbar nachbarn hintereingang seiteneingang hinterhof
     empfang rezeption nachnahme zerbrechlich vorsicht paket pakete gegenüber
-    aanbellen bellen afgeven buren achterom achterdeur breekbaar pakket pakketten
+    aanbellen bellen afgeven achterom achterdeur breekbaar pakket pakketten
     sonner appeler laisser livrer interphone gardien gardienne voisin colis
     llamar dejar entregar timbre portería conserje vecino frágil paquete paquetes portaria
     citofono suonare chiamare lasciare portineria pacco pacchi
@@ -111,12 +109,11 @@ GIVEN_NAMES = parse_words(
 
 SURNAMES = parse_words(
     """
-    smith jones williams brown davies davis evans miller roberts robinson thompson wright patel
-    khan singh kumar nguyen chen wang zhang murphy müller mueller schmidt schmitz schneider fischer
-    weber meyer meier maier mayer wagner becker schulz schulze hoffmann schäfer koch bauer richter
-    schröder neumann huber gruber yilmaz jansen janssen jong vries bakker visser smit meijer boer
-    mulder dijk peeters dubois dupont durand moreau lefebvre leroy garcia rodriguez martinez
-    fernandez lopez sanchez perez gonzalez hernandez silva ferreira pereira rossi russo ferrari
+    smith jones brown davies patel khan singh kumar nguyen chen wang zhang müller mueller schmidt
+    schmitz schneider fischer weber meyer meier maier mayer wagner becker schulz schulze hoffmann
+    schäfer koch bauer richter schröder neumann huber gruber yilmaz jansen janssen jong vries bakker
+    visser smit meijer boer mulder dijk peeters dubois dupont durand moreau lefebvre leroy garcia
+    rodriguez fernandez lopez sanchez perez gonzalez hernandez silva ferreira rossi russo ferrari
     esposito bianchi kowalski kowalska nowak wiśniewski novak andersson johansson karlsson nilsson
     hansen jensen nielsen olsen larsen virtanen korhonen nieminen mäkinen
     иванов иванова петров петрова смирнов смирнова кузнецов кузнецова

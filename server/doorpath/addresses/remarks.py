@@ -44,32 +44,51 @@ _QUANTITY = (
 )
 _INSTRUCTION = (
     rf"(?:(?:[,(]| -) ?(?:(?:{join_alternatives(FILLER_WORDS)}) )*"
-    rf"(?:{join_alternatives(INSTRUCTION_WORDS)}|ring (?:the )?bell|ring twice)"
+    rf"(?:{join_alternatives(INSTRUCTION_WORDS)}|ring (?:the )?bell|ring twice|de buren)"
     rf"| (?:{join_alternatives(REQUEST_WORDS)}))\b"
     r"(?P<instruction>[^,)]*?)(?:\)|(?=,|$| \d{4,5} \w))"
 )
 _TRAILING_REMARK_PATTERN = re.compile(f"{_CARE_OF}|{_QUANTITY}|{_INSTRUCTION}", re.IGNORECASE)
+
+# Every remark has one of these words, one of these signs, or ten digits. Most addresses have
+# none, and testing for that is several times faster than the patterns above.
+_KEYWORDS = (
+    INSTRUCTION_WORDS
+    | NUMBER_LABELS
+    | PHONE_LABELS
+    | SHIPMENT_WORDS
+    | {"x", "pm", "uhr", "uur", "eur", "hd", "zhd", "v", "attn", "ring", "buren"}
+)
+_SIGN_PATTERN = re.compile(r"[@:/£€$+]|\d(?:[ ./()-]{0,2}\d){9}")
+_WORD_PATTERN = re.compile(r"[^\W\d]+")
+
 _EMPTY_SEGMENT_PATTERN = re.compile(r"[ (#-]*,[ ,)-]*")
 
 
 def _replace_trailing_remark(match: re.Match[str]) -> str:
     """Keep a street that starts like an instruction, as in "7, Call Lane"."""
-    following_words = split_words(match["instruction"] or "")[:1]
-    return match[0] if any(word.is_street_type for word in following_words) else ","
+    words = split_words(match["instruction"] or "")
+    is_street = any(word.is_street_type and word.folded not in FILLER_WORDS for word in words)
+    return match[0] if is_street else ","
+
+
+def _remove_phrases(text: str) -> str:
+    if _KEYWORDS.isdisjoint(_WORD_PATTERN.findall(text.lower())) and not _SIGN_PATTERN.search(text):
+        return text
+    address = _DATA_PATTERN.sub(",", text)
+    first_number = FIRST_NUMBER_PATTERN.search(address)
+    first_word = _WORD_PATTERN.search(address)
+    if first_number is None:
+        return text
+    start = max(first_number.end(), first_word.end() if first_word else 0)
+    rest = _TRAILING_REMARK_PATTERN.sub(_replace_trailing_remark, address[start:])
+    address = address[:start] + rest
+    return text if address == text else _EMPTY_SEGMENT_PATTERN.sub(", ", address).strip(", ")
 
 
 def remove_remarks(text: str, country: str | None) -> str:
     """Remove contact and shipment data, delivery instructions and the name of `country`."""
-    address = _DATA_PATTERN.sub(",", text)
-    first_number = FIRST_NUMBER_PATTERN.search(address)
-    if first_number is None:
-        return text
-    start = first_number.end()
-    address = address[:start] + _TRAILING_REMARK_PATTERN.sub(
-        _replace_trailing_remark, address[start:]
-    )
-    if address != text:
-        address = _EMPTY_SEGMENT_PATTERN.sub(", ", address).strip(", ")
-    rest, _, last_segment = address.rpartition(",")
+    text = _remove_phrases(text)
+    address, _, last_segment = text.rpartition(",")
     is_country = last_segment.strip().lower() in COUNTRY_NAMES.get(country or "", ())
-    return rest if is_country else address
+    return address if is_country and address else text

@@ -50,6 +50,8 @@ BOUNDARY_COSTS = {Boundary.CLEAR: 0.0, Boundary.UNCLEAR: 0.6, Boundary.INSIDE_NA
 COST_PER_PLAUSIBILITY = 0.15
 MAX_LAYOUT_COST = 0.6
 LEADING_TEXT_COST = 0.1
+# A layout this much less plausible than the best does not decide which localities to prefer.
+PLAUSIBILITY_MARGIN = 4.0
 # A record whose street costs more than this is listed after the address as typed.
 MAX_LIKELY_STREET_COST = 1.65
 # The distance cost of about 15 km. Beyond it, a similar name nearby can beat an exact match.
@@ -106,10 +108,8 @@ class _StreetSearch:
         self.member = member
         self.parsed = parsed
         self.origin = origin
-        known_cities = separate_cities([parsed], partial(fetch_known_cities, member))
-        self.localities: dict[Reading, TypedLocality] = {
-            reading: read_locality(parsed, reading, known_cities) for reading in parsed.readings
-        }
+        self.known_cities = separate_cities([parsed], partial(fetch_known_cities, member))
+        self.localities: dict[Reading, TypedLocality] = {}
 
     def find_candidates(self) -> list[Candidate]:
         """Return the candidates, best first."""
@@ -123,6 +123,11 @@ class _StreetSearch:
             similar = find_similar_streets(self.member, numberless, self.origin)
             candidates += self._fetch_candidates(list_exact_matches(numberless) + similar)
         return sorted(candidates, key=lambda candidate: candidate.rank)
+
+    def _get_locality(self, reading: Reading) -> TypedLocality:
+        if reading not in self.localities:
+            self.localities[reading] = read_locality(self.parsed, reading, self.known_cities)
+        return self.localities[reading]
 
     def _rate_street(self, match: StreetMatch) -> float:
         best_plausibility = self.parsed.readings[0].layout.plausibility
@@ -142,7 +147,12 @@ class _StreetSearch:
 
     def _build_preferences(self, matches: list[StreetMatch]) -> Preferences:
         readings = {match.reading for match in matches}
-        localities = [self.localities[reading] for reading in readings]
+        min_plausibility = max(item.layout.plausibility for item in readings) - PLAUSIBILITY_MARGIN
+        localities = [
+            self._get_locality(reading)
+            for reading in readings
+            if reading.layout.plausibility >= min_plausibility
+        ]
         return Preferences(
             origin=self.origin,
             number_keys=list({n.key for reading in readings for n in reading.layout.numbers}),
@@ -161,7 +171,7 @@ class _StreetSearch:
 
     def _build_candidate(self, match: StreetMatch, row: AnyRow) -> Candidate:
         reading = match.reading
-        comparison = compare_record(self.parsed, reading, self.localities[reading], row)
+        comparison = compare_record(self.parsed, reading, self._get_locality(reading), row)
         street_cost = self._rate_street(match) + BOUNDARY_COSTS[comparison.boundary]
         is_as_typed = match.street_key == reading.street_key
         return Candidate(row, comparison, street_cost, is_as_typed, reading.layout)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import lru_cache
+from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
@@ -40,8 +41,11 @@ def _list_spellings(word: Word) -> tuple[str, ...]:
 
 
 def _differs_by_typo(typed: str, stored: str) -> bool:
-    is_long_enough = max(len(typed), len(stored)) >= MIN_TYPO_LENGTH
-    return is_long_enough and OSA.distance(typed, stored, score_cutoff=1) <= 1
+    return (
+        abs(len(typed) - len(stored)) <= 1
+        and max(len(typed), len(stored)) >= MIN_TYPO_LENGTH
+        and OSA.distance(typed, stored) <= 1
+    )
 
 
 def _is_contraction(typed: Word, stored: Word, is_last: bool) -> bool:
@@ -55,6 +59,7 @@ def _is_contraction(typed: Word, stored: Word, is_last: bool) -> bool:
     )
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
     """Compare words whose canonical forms differ. Numbers have no typos: 12th is not 13th."""
     if typed.canonical.isdigit() and stored.canonical.isdigit() and not typed.folded.isdigit():
@@ -80,8 +85,13 @@ def _compare_words(typed: Word, stored: Word, is_last: bool) -> float | None:
     return TYPO_COST if is_typo or _is_contraction(typed, stored, is_last) else None
 
 
-def _pair_words(typed: Sequence[Word], stored: Sequence[Word]) -> dict[int, tuple[int, float]]:
-    """Map indexes of `typed` to (index in `stored`, cost). Equal words pair first."""
+def _pair_words(
+    typed: Sequence[Word], stored: Sequence[Word]
+) -> dict[int, tuple[int, float]] | None:
+    """Map indexes of `typed` to (index in `stored`, cost). Equal words pair first.
+
+    Returns None when a word other than a street type or particle has no counterpart.
+    """
     pairs = {}
     unpaired = dict(enumerate(stored))
     for typed_index, word in enumerate(typed):
@@ -103,6 +113,8 @@ def _pair_words(typed: Sequence[Word], stored: Sequence[Word]) -> dict[int, tupl
             cost, index = min(costs)
             pairs[typed_index] = (index, cost)
             del unpaired[index]
+        elif not word.is_generic:
+            return None
     return pairs
 
 
@@ -121,9 +133,9 @@ def _rate_extra_word(word: Word, stored: Sequence[Word]) -> float:
 
 def _compare_by_word(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
     pairs = _pair_words(typed, stored)
-    extra_words = [word for index, word in enumerate(typed) if index not in pairs]
-    if not all(word.is_generic for word in extra_words):
+    if pairs is None:
         return None
+    extra_words = [word for index, word in enumerate(typed) if index not in pairs]
     indexes = [pairs[typed_index][0] for typed_index in sorted(pairs)]
     starts_name = indexes == list(range(len(typed)))
     if not starts_name and all(stored[index].is_generic for index in indexes):
@@ -141,30 +153,36 @@ def _compare_by_word(typed: Sequence[Word], stored: Sequence[Word]) -> float | N
     )
 
 
-def _list_exact_words(words: Sequence[Word]) -> list[str]:
-    """Return the words in which one edit makes another street: numbers and directions."""
-    canonical_words = (word.canonical for word in words)
-    return [word for word in canonical_words if word.isdigit() or word in DIRECTIONS]
+class _JoinedName(NamedTuple):
+    folded: str
+    key: str
+    exact_words: list[str]
+    """The words in which one edit makes another street: numbers and directions."""
 
 
-def _compare_joined(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
+@lru_cache(maxsize=CACHE_SIZE)
+def _join_name(words: tuple[Word, ...]) -> _JoinedName:
+    exact_words = [word for _, word in words if word.isdigit() or word in DIRECTIONS]
+    return _JoinedName("".join(word.folded for word in words), build_name_key(words), exact_words)
+
+
+def _compare_joined(typed: tuple[Word, ...], stored: tuple[Word, ...]) -> float | None:
     """Compare without spaces, for names that are joined or split differently."""
-    texts = [
-        ("".join(word.folded for word in typed), "".join(word.folded for word in stored)),
-        (build_name_key(typed), build_name_key(stored)),
-    ]
-    if any(typed_text == stored_text for typed_text, stored_text in texts):
+    first, second = _join_name(typed), _join_name(stored)
+    if first.folded == second.folded or first.key == second.key:
         return RESPACING_COST
-    if _list_exact_words(typed) != _list_exact_words(stored):
+    if first.exact_words != second.exact_words:
         return None
-    if texts[0][1].startswith(texts[0][0]):
+    if second.folded.startswith(first.folded):
         return RESPACING_COST + UNFINISHED_WORD_COST + UNTYPED_ENDING_COST
-    if len(typed) != len(stored) and any(_differs_by_typo(*pair) for pair in texts):
+    if len(typed) != len(stored) and (
+        _differs_by_typo(first.folded, second.folded) or _differs_by_typo(first.key, second.key)
+    ):
         return RESPACING_COST + TYPO_COST
     return None
 
 
-def compare_street_names(typed: Sequence[Word], stored: Sequence[Word]) -> float | None:
+def compare_street_names(typed: tuple[Word, ...], stored: tuple[Word, ...]) -> float | None:
     """Return the cost of reading `typed` as `stored`, or None when it is another name."""
     costs = (_compare_by_word(typed, stored), _compare_joined(typed, stored))
     return min((cost for cost in costs if cost is not None), default=None)

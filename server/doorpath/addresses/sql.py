@@ -1,9 +1,8 @@
 """SQL building blocks that the address queries share."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from typing import Any
 
-import psycopg
 from sqlalchemy import (
     ColumnElement,
     Float,
@@ -12,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     TableValuedAlias,
     Text,
+    TextualSelect,
     Uuid,
     any_,
     bindparam,
@@ -21,13 +21,15 @@ from sqlalchemy import (
     literal,
     literal_column,
     select,
+    text,
 )
 from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy.dialects.postgresql.base import PGDialect
+from sqlalchemy.engine import BindTyping
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import TypeEngine
 
 from doorpath.addresses.address import METERS_PER_DEGREE
-from doorpath.database import Base, db
 
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
@@ -71,13 +73,15 @@ def build_distance(
     return degrees * inline_number(METERS_PER_DEGREE)
 
 
-def copy_rows(model: type[Base], columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
-    """Insert `rows` in the session's transaction with COPY, which SQLAlchemy does not offer."""
-    connection = db.session.connection().connection.driver_connection
-    assert isinstance(connection, psycopg.Connection)
-    with (
-        connection.cursor() as cursor,
-        cursor.copy(f"COPY {model.__tablename__} ({', '.join(columns)}) FROM STDIN") as copy,
-    ):
-        for row in rows:
-            copy.write_row(row)
+def precompile_query(query: AnySelect) -> TextualSelect:
+    """Return `query` as text with typed parameters and columns.
+
+    SQLAlchemy hashes a statement's whole expression tree on every execution, to find it in its
+    cache. For a large query, that takes about as long as PostgreSQL needs to run it.
+    """
+    dialect = PGDialect(paramstyle="named")
+    dialect.bind_typing = BindTyping.NONE  # The driver's dialect adds the casts.
+    compiled = query.compile(dialect=dialect)
+    parameters = (bindparam(name, type_=bind.type) for name, bind in compiled.binds.items())
+    columns = (column(name, item.type) for name, item in query.selected_columns.items())
+    return text(compiled.string).bindparams(*parameters).columns(*columns)

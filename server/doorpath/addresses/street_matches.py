@@ -1,14 +1,16 @@
 """Finds the stored street names that typed words can mean."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
-from rapidfuzz import fuzz, process
+from rapidfuzz import process
+from rapidfuzz.distance import LCSseq
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.candidates import fetch_street_names
-from doorpath.addresses.normalization import Word, normalize_street, split_words
+from doorpath.addresses.normalization import Word, fold_text, normalize_street, split_words
 from doorpath.addresses.parser import Reading
 from doorpath.addresses.similarity import compare_street_names
 from doorpath.addresses.terms import (
@@ -36,6 +38,12 @@ OTHER_STREET_COST = 2.0
 DISTANT_NAME_COST = 0.2
 VARIANT_COST = 0.3
 
+# The kinds of term under which a name was found.
+NEARBY_FLAG = 1
+VARIANT_FLAG = 2
+
+_SEPARATOR_PATTERN = re.compile(r"[ .,'’-]")
+
 
 class StreetMatch(NamedTuple):
     reading: Reading
@@ -55,37 +63,34 @@ def _join_words(words: tuple[Word, ...]) -> str:
     return "".join(word.folded for word in words)
 
 
-def _fetch_names(member: Member, readings: list[Reading], origin: Position) -> dict[str, bool]:
-    prefixes: set[str] = set()
-    typo_terms: set[str] = set()
+def _fetch_names(member: Member, readings: list[Reading], origin: Position) -> dict[str, int]:
+    """Map the names that share a term with a reading to their flags."""
+    flags_by_prefix = {}
     for words in (reading.words for reading in readings):
-        prefixes |= build_prefix_terms(words) | build_word_prefixes(words)
-        prefixes |= build_variant_lookups(words)
-        typo_terms |= build_typo_terms(words)
-    best_words = readings[0].words
-    best_prefixes = {_join_words(best_words), readings[0].street_key}
-    best_prefixes |= build_word_prefixes(best_words)
-    nearby_prefixes = {
-        term
-        for cell in list_nearest_cells(origin)
-        for term in build_cell_terms(cell, best_prefixes)
-    }
-    return fetch_street_names(member, prefixes | typo_terms, nearby_prefixes)
+        prefixes = build_prefix_terms(words) | build_word_prefixes(words) | build_typo_terms(words)
+        flags_by_prefix |= dict.fromkeys(prefixes, 0)
+        flags_by_prefix |= dict.fromkeys(build_variant_lookups(words), VARIANT_FLAG)
+    best = readings[0]
+    best_prefixes = {_join_words(best.words), best.street_key} | build_word_prefixes(best.words)
+    for cell in list_nearest_cells(origin):
+        flags_by_prefix |= dict.fromkeys(build_cell_terms(cell, best_prefixes), NEARBY_FLAG)
+    return fetch_street_names(member, flags_by_prefix)
 
 
-def _preselect_names(readings: list[Reading], names: dict[str, bool]) -> list[str]:
+def _preselect_names(readings: list[Reading], names: dict[str, int]) -> list[str]:
     """Keep the names that share most letters with a reading, since comparing words is slow."""
     if len(names) <= MAX_COMPARED_NAMES:
         return list(names)
-    texts = {name: _join_words(split_words(name)) for name in names}
+    texts = {name: _SEPARATOR_PATTERN.sub("", fold_text(name)) for name in names}
     scores = dict.fromkeys(names, 0.0)
     for reading in readings:
         typed = _join_words(reading.words)
-        for text, score, name in process.extract_iter(typed, texts, scorer=fuzz.ratio):
-            shared_count = score * (len(typed) + len(text)) / 200
+        for text, shared_count, name in process.extract_iter(
+            typed, texts, scorer=LCSseq.similarity
+        ):
             # Untyped letters count little, because the name may be unfinished.
             scores[name] = max(scores[name], 2 * shared_count - len(typed) / 2 - len(text) / 20)
-    ranked = sorted(names, key=lambda name: (-scores[name] - names[name], name))
+    ranked = sorted(names, key=lambda name: (-scores[name] - bool(names[name] & NEARBY_FLAG), name))
     return ranked[:MAX_COMPARED_NAMES]
 
 
@@ -104,7 +109,7 @@ def _list_variants(readings: list[Reading], names: Iterable[str]) -> Iterator[tu
     for name in names:
         for term in build_variant_terms(split_words(name)):
             names_by_term[term].append(name)
-    for reading in readings:
+    for reading in readings if names_by_term else ():
         for term in build_variant_lookups(reading.words):
             for name in names_by_term[term]:
                 is_variant = is_street_variant(reading.words, split_words(name))
@@ -115,7 +120,7 @@ def _list_variants(readings: list[Reading], names: Iterable[str]) -> Iterator[tu
 def find_variant_streets(member: Member, readings: list[Reading]) -> list[StreetMatch]:
     """Return the streets that `readings` name by a variant and that do not exist as typed."""
     terms = {term for reading in readings for term in build_variant_lookups(reading.words)}
-    names = fetch_street_names(member, terms, nearby_prefixes=set()) if terms else {}
+    names = fetch_street_names(member, dict.fromkeys(terms, VARIANT_FLAG))
     stored_keys = set(map(normalize_street, names))
     unknown_readings = [reading for reading in readings if reading.street_key not in stored_keys]
     return [
@@ -134,12 +139,14 @@ def find_similar_streets(
         if reading is readings[0] or any(map(_is_distinctive, reading.words))
     ][:MAX_FUZZY_READINGS]
     names = _fetch_names(member, readings, origin)
+    similar_names = _preselect_names(readings, names)
+    variant_names = [name for name, flags in names.items() if flags & VARIANT_FLAG]
     is_known_nearby = bool(readings[0].layout.numbers) and any(
-        is_nearby and normalize_street(name) == readings[0].street_key
-        for name, is_nearby in names.items()
+        names[name] & NEARBY_FLAG and normalize_street(name) == readings[0].street_key
+        for name in similar_names + variant_names
     )
-    costs = dict.fromkeys(_list_variants(readings, names), VARIANT_COST)
-    for name in _preselect_names(readings, names):
+    costs = dict.fromkeys(_list_variants(readings, variant_names), VARIANT_COST)
+    for name in similar_names:
         for reading in readings:
             cost = compare_street_names(reading.words, split_words(name))
             if cost is not None and cost <= costs.get((reading, name), MAX_COST):
@@ -150,8 +157,7 @@ def find_similar_streets(
         if street_key != reading.street_key:
             match = StreetMatch(reading, street_key, cost + OTHER_STREET_COST * is_known_nearby)
             untyped_count = len(reading.leading) + len(reading.trailing)
-            ranked_matches.append(
-                (untyped_count + cost + DISTANT_NAME_COST * (not names[name]), match)
-            )
+            distance_cost = DISTANT_NAME_COST * (not names[name] & NEARBY_FLAG)
+            ranked_matches.append((untyped_count + cost + distance_cost, match))
     ranked_matches.sort(key=lambda ranked_match: ranked_match[0])
     return [match for _, match in ranked_matches[:MAX_MATCHES]]

@@ -18,13 +18,14 @@ _KEYWORDS = join_alternatives(UNIT_KEYWORDS | TRAILING_UNIT_KEYWORDS)
 _FLOORS = join_alternatives(FLOOR_KEYWORDS)
 _SIDE = rf"(?: ?(?:{join_alternatives(FLOOR_SIDES)})\b\.?)?"
 _UNIT_PATTERN = re.compile(
-    rf"(?:\b(?P<keyword>{_KEYWORDS})(?!{_LETTER})[.:]? ?(?:(?:#|no\.|nr\.?) ?)?|# ?)"
+    r"(?:\b(?=\w)|(?=#))"  # Rejects most positions at once.
+    rf"(?:(?:(?P<keyword>{_KEYWORDS})(?!{_LETTER})[.:]? ?(?:(?:#|no\.|nr\.?) ?)?|# ?)"
     rf"(?P<unit>{_DESIGNATOR})"
     rf"|\b\d{{1,2}}(?:\. ?|(?:st|nd|rd|th|er|e|ème|°) |(?<=, \d) )(?:{_FLOORS})\b\.?{_SIDE}"
     rf"|(?<=, )(?:\d{{1,2}}|st)\. ?(?:th|tv|mf)\b\.?"  # Danish floor and side
     rf"|\b(?P<floor>{_FLOORS})\.? ?-?\d{{1,2}}(?:-\d{{1,2}})?\b"
     rf"|\b(?:ground floor|erdgeschoss|hinterhaus|vorderhaus|rdc|(?<=, )[edu]g)\b{_SIDE}"
-    rf"|\b\d{{1,2}}\.?°(?: ?(?P<door>{_DESIGNATOR})(?=,|$))?{_SIDE}",
+    rf"|\b\d{{1,2}}\.?°(?: ?(?P<door>{_DESIGNATOR})(?=,|$))?{_SIDE})",
     re.IGNORECASE,
 )
 _LEADING_PATTERN = re.compile(r"(?:^|, ?)$")

@@ -95,8 +95,8 @@ NUMBER_CLASSIFIERS = parse_words("号 號 번지")
 # Words that continue a house number, besides single letters.
 NUMBER_SUFFIXES = parse_groups(
     """
-    bis | ter | quater | rear | front | hs huis | bs | bg | k к корп корпус
-    | s с стр строение | lit лит литера
+    bis | ter | quater | rear | front | hs huis | bs | bg | k к корп корпус korp
+    | s с стр строение str | lit лит литера
     """
 )
 

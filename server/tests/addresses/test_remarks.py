@@ -101,6 +101,8 @@ def test_a_recipient_does_not_choose_between_two_towns(organization, building, f
     ("street", "text"),
     [
         ("Call Lane", "7, Call Lane"),
+        ("Dock Hill Road", "7, Dock Hill Road"),
+        ("Achterom", "7, Achterom"),
         ("Parcel Road", "Unit 2, 7 Parcel Road"),
         ("Box Lane", "Flat 3, 7 Box Lane"),
         ("Anna Berg Straße", "7, Anna Berg Straße"),

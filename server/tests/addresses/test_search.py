@@ -52,6 +52,7 @@ def list_ids(results):
         ("Straße des 17. Juni", "135", "Straße des 17. Juni 135"),
         ("улица Кленовая", "10 к1", "ул. Кленовая, д. 10, корп. 1"),
         ("улица Кленовая", "8Б", "ulitsa Klenovaya 8b"),
+        ("улица Кленовая", "вл.5 стр.8", "ulitsa Klenovaya vl.5 str.8"),
         ("Οδός Ελαιώνος", "11", "ελαιωνος 11"),
         ("青松路", "12号", "青松路12"),
         ("Lindenhof", "83", "Acme GmbH Lindenhof 83"),
@@ -119,6 +120,7 @@ def test_a_number_has_no_data_when_only_its_suffixed_neighbour_is_stored(organiz
         ("East 12th Street", "9", "9 W 12th St"),
         ("Quarry Street", "9", "9 Quarry Avenue"),
         ("7th Avenue", "9", "9 7th Avenue South"),
+        ("Rue du Moulin", "9", "Rue Haute du Moulin 9"),
     ],
 )
 def test_offers_the_address_as_typed_before_a_different_address(
@@ -134,6 +136,22 @@ def test_does_not_take_a_locality_for_the_end_of_the_street(organization, search
     building = create_building(organization, "Kiln Road", "9", **NO_LOCALITY)
 
     assert search(text)[0]["buildingId"] == str(building.id)
+
+
+def test_does_not_take_a_direction_for_the_whole_name(organization, search):
+    create_building(organization, "West 10th Street", "7", **NO_LOCALITY)
+    typed = create_building(organization, "West 14th Street", "7", **NO_LOCALITY, **NEAR)
+
+    assert search("7 West 14th Srteet")[0]["buildingId"] == str(typed.id)
+
+
+def test_an_unfinished_street_is_not_also_looked_up_as_a_postcode(organization, search):
+    create_building(organization, "Lindenhof", "103")
+
+    with record_statements() as statements:
+        search("103 Lindenh")
+
+    assert len(statements) == 4
 
 
 def test_does_not_take_a_known_street_for_a_typo(organization, search):
@@ -255,6 +273,13 @@ def test_offers_text_that_is_no_address_as_typed(organization, search, text):
     create_building(organization)
 
     assert [result["formattedAddress"] for result in search(text)] == [text]
+
+
+@pytest.mark.parametrize("text", ["Linden \u0301 hof 5", "Lindenhof 5, ъ"])
+def test_ignores_a_word_without_a_latin_equivalent(organization, search, text):
+    building = create_building(organization, "Lindenhof", "5", **NO_LOCALITY)
+
+    assert list_ids(search(text))[0] == str(building.id)
 
 
 @pytest.mark.parametrize("text", ["ab", " ab ", "x" * 301, "Linden\x00hof 5"])
