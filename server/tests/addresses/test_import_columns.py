@@ -46,6 +46,12 @@ def test_a_column_option_settles_an_ambiguous_column(
     assert list_addresses() == [Address(*expected)]
 
 
+def test_reads_two_neighbouring_numbers_as_a_list(run_import, list_addresses):
+    run_import("Street;Number\nLindenhof;98,100\n")
+
+    assert list_addresses() == [Address("Lindenhof", "98,100")]
+
+
 def test_reads_numbered_streets_as_names(run_import, list_addresses):
     run_import("Number,Street\n9,5 AVENUE\n9,WEST 23 STREET\n")
 

@@ -212,6 +212,8 @@ def test_refuses_a_file_past_a_limit(
         (",5,,,,", "row 3, column Street: the street is missing"),
         ("Lindenhof,,,,,", "row 3, column Number: the number is missing"),
         ("Lindenhof,03-Jan,,,,", "row 3, column Number: '03-Jan' is a date"),
+        ('Lindenhof,"1,818",,,,', "row 3, column Number: '1,818' has a thousands separator"),
+        ("Lindenhof,1 818,,,,", "row 3, column Number: '1 818' has a thousands separator"),
         ("Lindenhof,Jan-45,,,,", "row 3, column Number: 'Jan-45' is a date"),
         ("Lindenhof,5,,,24.9,60.1", "row 3, column Lat: latitude and longitude are swapped"),
         ("Lindenhof,5,,,north,24.9", "row 3, column Lat: 'north' is not a number"),

@@ -33,7 +33,7 @@ def test_reports_the_footer_of_a_single_column(run_import, list_addresses, foote
     assert list_addresses() == [Address("Lindenhof", "5")]
 
 
-@pytest.mark.parametrize("footer", ["Total,5,", "Checked:,5,"])
+@pytest.mark.parametrize("footer", ["Total,5,", "Checked:,5,", "Total,5,-"])
 def test_reports_a_footer_that_spans_columns(run_import, list_addresses, footer):
     result = run_import(f"Street,Number,City\nLindenhof,5,Aubach\n{footer}\n")
 

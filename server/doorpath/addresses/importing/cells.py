@@ -39,6 +39,9 @@ _DATE_PATTERN = re.compile(
 )
 _REMARK_PATTERN = re.compile(r"(?<=\w), ?[^\W\d]{4,}\D*$")
 _POSTCODE_AND_CITY_PATTERN = re.compile(r"(\d{4,5}) (\D{3,})")
+_GROUPED_POSTCODE_PATTERN = re.compile(r"(\d{1,3})[,.](\d{3})")
+# "98,100" is two neighbouring houses.
+_GROUPED_NUMBER_PATTERN = re.compile(r"(?!9\d,10\d)[1-9]\d?[,. '’]\d{3}")
 _STATE_CODE_PATTERN = re.compile(r"[A-Z]{2}")
 _DATE_MESSAGE = "is a date; format the column as text and enter the value again"
 
@@ -69,6 +72,13 @@ def read_source_id(value: object) -> str:
     """Return the id without the cleaning of other cells: ids are unique, so caching cannot help."""
     text = (value if isinstance(value, str) else _convert_to_text(value, "id")).strip()
     return text if len(text) <= MAX_LENGTHS["id"] and text.isprintable() else ""
+
+
+def read_postcode(value: object) -> str:
+    """Return the postcode without the thousands separator of a number format, as in "10,115"."""
+    text = read_text(value, "postcode")
+    match = _GROUPED_POSTCODE_PATTERN.fullmatch(text)
+    return match[1] + match[2] if match else text
 
 
 def split_locality(postcode: str, city: str) -> tuple[str, str]:
@@ -108,6 +118,12 @@ def read_house_number(number: str, suffix: str, field: str) -> str:
     """Return the house number with its suffix and without a unit or a remark such as ", rear"."""
     if _DATE_PATTERN.fullmatch(number):
         raise RowError(f"{number!r} {_DATE_MESSAGE}", field)
+    if field == "number" and _GROUPED_NUMBER_PATTERN.fullmatch(number):
+        raise RowError(
+            f"{number!r} has a thousands separator or is two numbers; "
+            "remove the separator, or write a range with a hyphen",
+            field,
+        )
     if not any(character.isdigit() for character in normalize_house_number(number)):
         raise RowError(f"{number!r} has no digit" if number else "the number is missing", field)
     separator = "-" if suffix[:1].isdigit() else " " if len(suffix) > 1 else ""

@@ -13,6 +13,7 @@ from doorpath.addresses.importing.cells import (
     join_street,
     read_coordinate,
     read_house_number,
+    read_postcode,
     read_source_id,
     read_text,
     split_locality,
@@ -62,13 +63,17 @@ def _read_position(lat_cell: object, lng_cell: object) -> tuple[float, float] | 
 def _create_row_reader(
     table: Table, country: str, postcodes: PostcodeRestorer
 ) -> Callable[[Cells], Row]:
-    indexes, width = table.header.indexes, len(table.header.names)
-    has_components = "street" in indexes
+    width = len(table.header.names)
+    has_components = "street" in table.header.indexes
     street_field = "street" if has_components else "address"
-    number_field = "number" if "number" in indexes else "address"
+    number_field = "number" if "number" in table.header.indexes else "address"
     # An absent field reads the padding after the last column.
-    select_cells = itemgetter(*(indexes.get(field, width) for field in HEADER_NAMES))
+    indexes = dict.fromkeys(HEADER_NAMES, width) | table.header.indexes
     padding = [""] * (width + 1)
+    select_street_cells = itemgetter(*itemgetter("street", "prefix", "type", "direction")(indexes))
+    number_index, suffix_index, id_index = itemgetter("number", "suffix", "id")(indexes)
+    postcode_index, city_index = indexes["postcode"], indexes["city"]
+    lat_index, lng_index = indexes["lat"], indexes["lng"]
 
     @lru_cache(maxsize=CACHE_SIZE)
     def read_number(number: Hashable, suffix: Hashable) -> tuple[str, str]:
@@ -77,9 +82,8 @@ def _create_row_reader(
         return house_number, normalize_house_number(house_number)
 
     @lru_cache(maxsize=CACHE_SIZE)
-    def read_street(
-        street: Hashable, prefix: Hashable, street_type: Hashable, direction: Hashable
-    ) -> tuple[str, str]:
+    def read_street(street_cells: tuple[Hashable, ...]) -> tuple[str, str]:
+        street, prefix, street_type, direction = street_cells
         name = check_street(read_text(street, "street"), street_field)
         endings = read_text(street_type, "type"), read_text(direction, "direction")
         full_name = join_street(read_text(prefix, "prefix"), name, *endings)
@@ -87,30 +91,32 @@ def _create_row_reader(
 
     @lru_cache(maxsize=CACHE_SIZE)
     def read_locality(postcode: Hashable, city: Hashable) -> tuple[str, str]:
-        return split_locality(read_text(postcode, "postcode"), read_text(city, "city"))
+        return split_locality(read_postcode(postcode), read_text(city, "city"))
 
     def read_row(cells: Cells) -> Row:
         if len(cells) > width and not _is_blank(cells[width:]):
             raise RowError(f"it has {len(cells)} cells and the header has {width}")
-        street, *affixes, number, suffix, text, postcode, city, state, lat, lng, source_id = (
-            select_cells([*cells, *padding])
-        )
-        if not (postcode or city or lat):
-            check_not_footer(read_text(street or text, street_field), street_field)
-        if not has_components:
-            parts = split_address(read_text(text, "address"), read_text(number, "number"), country)
-            street, number = parts.street, parts.house_number
-            postcode, city = postcode or parts.postcode, city or parts.city
-        street, street_key = read_street(street, *affixes)
-        postcode, city = read_locality(postcode, city)
-        lat, lng = _read_position(lat, lng)
+        cells = [*cells, *padding]
+        lat, lng = _read_position(cells[lat_index], cells[lng_index])
+        postcode, city = read_locality(cells[postcode_index], cells[city_index])
+        if lat is None and not postcode and not city:
+            check_not_footer(read_text(cells[indexes[street_field]], street_field), street_field)
+        number = cells[number_index]
+        if has_components:
+            street, street_key = read_street(select_street_cells(cells))
+        else:
+            text = read_text(cells[indexes["address"]], "address")
+            parts = split_address(text, read_text(number, "number"), country)
+            street, street_key = read_street((parts.street, *select_street_cells(cells)[1:]))
+            number = parts.house_number
+            postcode, city = read_locality(postcode or parts.postcode, city or parts.city)
         if postcode.isdecimal():
             postcode = postcodes.restore_zeros(postcode, city, lat, lng)
         elif not postcode and lat is None:  # Only the state tells two cities of one name apart.
-            city = append_state_code(city, read_text(state, "state"))
-        number, number_key = read_number(number, suffix)
+            city = append_state_code(city, read_text(cells[indexes["state"]], "state"))
+        number, number_key = read_number(number, cells[suffix_index])
         fields = street, number, postcode, city, lat, lng
-        return street_key, number_key, read_source_id(source_id), fields
+        return street_key, number_key, read_source_id(cells[id_index]), fields
 
     return read_row
 
