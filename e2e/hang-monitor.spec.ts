@@ -14,6 +14,6 @@ test('a page in an infinite loop is closed, and its stack is reported', async ({
 
   await expect(evaluation).rejects.toThrow('The page did not respond');
   expect(await monitor.stop()).toEqual([
-    expect.stringContaining('in blockMainThread'),
+    {isInScript: true, message: expect.stringContaining('in blockMainThread')},
   ]);
 });

@@ -57,12 +57,18 @@ async function describeCpuUsage(page: Page): Promise<string> {
     .join(', ');
 }
 
+interface HangReport {
+  /** False if the main thread was blocked outside JavaScript. */
+  isInScript: boolean;
+  message: string;
+}
+
 /**
  * Closes a page whose main thread stops responding, and records why. Calls such
  * as `page.evaluate` have no timeout and would wait until the test's timeout.
  */
 export class HangMonitor {
-  private readonly reports: string[] = [];
+  private readonly reports: HangReport[] = [];
   private readonly watchers: Promise<void>[] = [];
   private readonly stopController = new AbortController();
 
@@ -76,7 +82,7 @@ export class HangMonitor {
   }
 
   /** Waits for the outstanding pings, and returns a report for each hung page. */
-  async stop(): Promise<string[]> {
+  async stop(): Promise<HangReport[]> {
     this.stopController.abort();
     await Promise.all(this.watchers);
     return this.reports;
@@ -101,13 +107,14 @@ export class HangMonitor {
     const cpuUsage = await describeCpuUsage(page);
     const stack = await readStack(session);
     const reason = `The page did not respond for ${this.timeoutMs} ms.`;
-    this.reports.push(
-      [
+    this.reports.push({
+      isInScript: stack !== null,
+      message: [
         reason,
         stack ?? 'No script is running: the browser itself is blocked.',
         `CPU usage of Chromium ${page.context().browser()!.version()} on ${process.arch}: ${cpuUsage}`,
       ].join('\n'),
-    );
+    });
     await page.close({reason});
   }
 }
