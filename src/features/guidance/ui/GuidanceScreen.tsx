@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapMinus from 'lucide-react-native/icons/map-minus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
+import {IconButton} from '@/components/ui/IconButton';
 import {useStopCompletion} from '@/entities/stop-list/ui/useStopCompletion';
 import type {RootScreenProps} from '@/shared/navigation/routes';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -14,6 +17,7 @@ import {Screen} from '@/shared/ui/Screen';
 import {SkeletonRows} from '@/shared/ui/SkeletonRows';
 
 import {useGuidance} from '../model/useGuidance';
+import {useMiniMapVisibility} from '../model/useMiniMapVisibility';
 import {MiniMap} from './MiniMap';
 import {ProgressSegments} from './ProgressSegments';
 import {StepCarousel} from './StepCarousel';
@@ -35,6 +39,7 @@ export function GuidanceScreen({
     ...guidance
   } = useGuidance();
   const completion = useStopCompletion(route.params.stop);
+  const miniMap = useMiniMapVisibility(path.steps[stepIndex]);
   const stepCount = path.steps.length;
 
   if (status !== 'ready') {
@@ -84,7 +89,22 @@ export function GuidanceScreen({
   );
 
   return (
-    <Screen layout="list" title={title} subtitle={subtitle} footer={footer}>
+    <Screen
+      layout="list"
+      title={title}
+      subtitle={subtitle}
+      actions={
+        currentMarker &&
+        miniMap.canToggle && (
+          <IconButton
+            variant="header"
+            icon={miniMap.isVisible ? MapMinus : MapIcon}
+            label={miniMap.isVisible ? t('hideMap') : t('showMap')}
+            onPress={miniMap.toggle}
+          />
+        )
+      }
+      footer={footer}>
       <ProgressSegments stepIndex={stepIndex} stepCount={stepCount} />
       <StepCarousel
         path={path}
@@ -92,7 +112,7 @@ export function GuidanceScreen({
         stepIndex={stepIndex}
         onStepChange={setStepIndex}
       />
-      {currentMarker && (
+      {currentMarker && miniMap.isVisible && (
         <MiniMap markers={path.markers} currentMarker={currentMarker} />
       )}
       {completion?.sheets}

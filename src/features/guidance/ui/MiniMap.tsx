@@ -1,15 +1,13 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import type {Marker} from '@/entities/building/model/types';
 import {createMapMarkers} from '@/entities/building/ui/createMapMarkers';
+import {useIsShortScreen} from '@/shared/lib/useIsShortScreen';
 import {MapPanel} from '@/shared/ui/map/MapPanel';
 
 const ZOOM = 18.6;
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 interface MiniMapProps {
   markers: Marker[];
@@ -18,7 +16,7 @@ interface MiniMapProps {
 
 export function MiniMap({markers, currentMarker}: MiniMapProps): ReactElement {
   const {t} = useTranslation('guidance');
-  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const {id, lat, lng} = currentMarker;
   const camera = useMemo(
     () => ({points: [{lat, lng}], maxZoom: ZOOM}),
@@ -34,7 +32,6 @@ export function MiniMap({markers, currentMarker}: MiniMapProps): ReactElement {
         isInteractive={false}
         label={t('mapLabel')}
         camera={camera}
-
         markers={createMapMarkers(markers, id)}
       />
     </View>
