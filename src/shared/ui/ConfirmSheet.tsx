@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import {Text} from '@/components/ui/Text';
 import {getErrorMessage} from '../api/ApiError';
 import {Notice} from './Notice';
 import {Sheet} from './Sheet';
+import {SheetFooter} from './SheetBody';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -36,7 +36,7 @@ export function ConfirmSheet({
     <Sheet {...sheet}>
       <Text className="text-muted">{message}</Text>
       {error ? <Notice tone="danger" message={getErrorMessage(error)} /> : null}
-      <View className="gap-2">
+      <SheetFooter>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           className="min-h-14"
@@ -49,7 +49,7 @@ export function ConfirmSheet({
           label={t('actions.cancel')}
           onPress={sheet.onClose}
         />
-      </View>
+      </SheetFooter>
     </Sheet>
   );
 }

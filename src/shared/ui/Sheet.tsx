@@ -1,13 +1,13 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {useIsFocused} from '@react-navigation/native';
+import {NavigationRouteContext, useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
+  useContext,
   useEffect,
   useId,
   useMemo,
@@ -18,7 +18,10 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/ui/IconButton';
 import {SheetInputContext} from '@/components/ui/Input';
@@ -26,9 +29,11 @@ import {Text} from '@/components/ui/Text';
 
 import {useAnnouncement} from '../lib/useAnnouncement';
 import {useBackHandler} from '../lib/useBackHandler';
+import {useTrackUnsavedInput} from '../navigation/unsavedInput';
 import {Notice} from './Notice';
+import {SheetBody} from './SheetBody';
 import {useRegisterOpenSheet} from './SheetHost';
-import {sheetProps} from './sheetParts';
+import {HANDLE_HEIGHT, sheetProps} from './sheetParts';
 
 const TOP_GAP = 24;
 const ANIMATION = {duration: 220};
@@ -43,6 +48,7 @@ interface SheetProps {
   /**
    * Mounted while the sheet shows, through a portal: they do not see contexts
    * of the screen, and an input's state belongs in a component among them.
+   * The main action belongs in a `SheetFooter`, at any depth.
    */
   children: ReactNode;
 }
@@ -51,6 +57,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const {isOpen} = props;
   // A share can open another screen at any time. The sheet keeps its input meanwhile.
   const isScreenFocused = useIsFocused();
+  // A sheet inside another sheet has no route.
+  const routeKey = useContext(NavigationRouteContext)?.key;
   // The portal host renders all sheets as siblings, so keys must be unique.
   const sheetId = useId();
   // The last open content stays up during the closing animation.
@@ -80,10 +88,16 @@ export function Sheet(props: SheetProps): ReactElement | null {
           {...visibleProps}
           isOpen={isOpen}
           isHidden={isOpen && !isScreenFocused}
+          routeKey={routeKey}
         />
       </Portal>
     )
   );
+}
+
+interface SheetPanelProps extends SheetProps {
+  isHidden: boolean;
+  routeKey: string | undefined;
 }
 
 function SheetPanel({
@@ -92,10 +106,12 @@ function SheetPanel({
   title,
   isForm = false,
   isHidden,
+  routeKey,
   children,
-}: SheetProps & {isHidden: boolean}): ReactElement {
+}: SheetPanelProps): ReactElement {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const topInset = useSafeAreaInsets().top + TOP_GAP;
   const registerOpenSheet = useRegisterOpenSheet();
   const sheetRef = useRef<BottomSheet>(null);
   const [hasTypedText, setHasTypedText] = useState(false);
@@ -114,6 +130,7 @@ function SheetPanel({
   const isActive = isOpen && !isHidden;
   useBackHandler(isActive, requestClose);
   useAnnouncement(title);
+  useTrackUnsavedInput(routeKey, hasTypedText);
 
   useEffect(() => {
     if (isActive) {
@@ -156,18 +173,17 @@ function SheetPanel({
         ref={sheetRef}
         {...sheetProps}
         animationConfigs={ANIMATION}
-        topInset={insets.top + TOP_GAP}
+        topInset={topInset}
         keyboardBlurBehavior="restore"
         enablePanDownToClose={!isForm}
         backdropComponent={renderBackdrop}
         onClose={isOpen ? onClose : undefined}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={title}
-            onAccessibilityEscape={requestClose}
-            className="gap-4 px-5"
-            style={{paddingBottom: insets.bottom + 16}}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          className="flex-1">
+          <SheetBody maxHeight={frame.height - topInset - HANDLE_HEIGHT}>
             <View className="-mb-1 -mr-3 flex-row items-center">
               <Text role="heading" variant="heading" className="flex-1">
                 {title}
@@ -188,8 +204,8 @@ function SheetPanel({
             <SheetInputContext value={inputContext}>
               {children}
             </SheetInputContext>
-          </View>
-        </BottomSheetScrollView>
+          </SheetBody>
+        </View>
       </BottomSheet>
     </View>
   );

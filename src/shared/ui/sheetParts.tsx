@@ -4,6 +4,8 @@ import {View} from 'react-native';
 
 import {useTheme} from '../theme/ThemeProvider';
 
+export const HANDLE_HEIGHT = 24;
+
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
   const {shadows} = useTheme();
   return (
@@ -16,7 +18,9 @@ function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
 
 function SheetHandle(): ReactElement {
   return (
-    <View className="h-6 items-center justify-center">
+    <View
+      className="items-center justify-center"
+      style={{height: HANDLE_HEIGHT}}>
       <View className="h-1.5 w-14 rounded-full bg-border" />
     </View>
   );

@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -7,9 +8,11 @@ import {object, string} from 'yup';
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {limits} from '@/shared/api/generated/limits';
+import {useTrackUnsavedInput} from '@/shared/navigation/unsavedInput';
 import {FormTextField} from '@/shared/ui/FormTextField';
 import {Notice} from '@/shared/ui/Notice';
 import {Sheet} from '@/shared/ui/Sheet';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 interface NoteFormProps {
   message: string;
@@ -37,6 +40,7 @@ export function NoteSheet({
   ...formProps
 }: NoteSheetProps): ReactElement {
   const [unsentNote, setUnsentNote] = useState('');
+  useTrackUnsavedInput(useRoute().key, unsentNote !== '');
 
   async function submitNote(note: string): Promise<boolean> {
     const isSent = await onSubmit(note);
@@ -97,15 +101,17 @@ function NoteForm({
         maxLength={limits.Rejection.note.maxLength}
       />
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-      <Button
-        variant={isDestructive ? 'danger' : 'primary'}
-        className="min-h-14"
-        label={submitLabel}
-        isLoading={formState.isSubmitting || isSent}
-        onPress={handleSubmit(async ({note}) =>
-          setIsSent(await onSubmit(note)),
-        )}
-      />
+      <SheetFooter>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          className="min-h-14"
+          label={submitLabel}
+          isLoading={formState.isSubmitting || isSent}
+          onPress={handleSubmit(async ({note}) =>
+            setIsSent(await onSubmit(note)),
+          )}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -2,13 +2,13 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Flag from 'lucide-react-native/icons/flag';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import type {StopReference} from '@/shared/navigation/routes';
 import {Notice} from '@/shared/ui/Notice';
 import {Sheet} from '@/shared/ui/Sheet';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import {findStopAfter} from '../model/stopSelectors';
 import {selectStop, useStop} from '../model/useStop';
@@ -87,7 +87,7 @@ export function NextStopSheet({
           message={t('list.finishedMessage')}
         />
       )}
-      <View className="gap-2">
+      <SheetFooter>
         {next && (
           <Button
             label={t('next.open')}
@@ -106,7 +106,7 @@ export function NextStopSheet({
             reopenStops(listId, [stopId, ...alsoDeliveredIds]),
           )}
         />
-      </View>
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {object, string} from 'yup';
 import {Button} from '@/components/ui/Button';
 import type {TextFieldProps} from '@/components/ui/TextField';
 import {FormTextField} from '@/shared/ui/FormTextField';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 interface TextFormProps extends Pick<
   TextFieldProps,
@@ -60,7 +61,9 @@ export function TextForm({
         onSubmitEditing={field.multiline ? undefined : () => submit()}
         {...field}
       />
-      <Button label={submitLabel} onPress={submit} />
+      <SheetFooter>
+        <Button label={submitLabel} onPress={submit} />
+      </SheetFooter>
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {Sheet} from '@/shared/ui/Sheet';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import type {Editor} from '../model/useEditor';
 
@@ -33,7 +33,7 @@ export function LeaveSheet({
       onClose={onClose}
       title={t(`leave.${outcome}.title`)}>
       <Text className="text-muted">{t(`leave.${outcome}.message`)}</Text>
-      <View className="gap-2">
+      <SheetFooter>
         <Button
           label={t(`leave.${outcome}.keep`)}
           onPress={() => closeAndRun(editor.leave)}
@@ -43,7 +43,7 @@ export function LeaveSheet({
           label={t('leave.discard')}
           onPress={() => closeAndRun(editor.discard)}
         />
-      </View>
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {getErrorMessage} from '@/shared/api/ApiError';
 import type {Schemas} from '@/shared/api/types';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Notice} from '@/shared/ui/Notice';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import {useMemberActions} from '../model/useMemberActions';
 import {MemberStatus} from './MemberStatus';
@@ -41,7 +42,7 @@ export function MemberActions({
         <Notice tone="danger" message={getErrorMessage(error)} />
       )}
       <RolePicker value={actions.role} onChange={actions.selectRole} />
-      <View className="gap-2">
+      <SheetFooter>
         {member.status === 'invited' && (
           <Button
             variant="soft"
@@ -57,7 +58,7 @@ export function MemberActions({
           label={t(`member.${removal}.action`)}
           onPress={() => actions.setConfirmation(removal)}
         />
-      </View>
+      </SheetFooter>
       <ConfirmSheet
         isOpen={confirmation !== null}
         onClose={() => actions.setConfirmation(null)}

@@ -11,6 +11,7 @@ import {getErrorMessage} from '@/shared/api/ApiError';
 import {limits} from '@/shared/api/generated/limits';
 import {FormTextField} from '@/shared/ui/FormTextField';
 import {Notice} from '@/shared/ui/Notice';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 const {maxLength} = limits.UserChanges.displayName;
 
@@ -48,11 +49,13 @@ export function DisplayNameForm({
         onSubmitEditing={() => save()}
       />
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={isPending}
-        onPress={save}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common:actions.save')}
+          isLoading={isPending}
+          onPress={save}
+        />
+      </SheetFooter>
     </>
   );
 }

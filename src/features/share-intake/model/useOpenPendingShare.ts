@@ -2,17 +2,22 @@ import {useNavigation, type NavigationState} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
+import {hasUnsavedInput} from '@/shared/navigation/unsavedInput';
+
 import {usePendingShareStore} from './pendingShareStore';
 
-/** Screens that only show an address. Any other can hold unsaved input. */
+/** Screens whose only input is in sheets. Any other can hold a form. */
 const ADDRESS_SCREENS = ['AddressDetail', 'Guidance'];
 
-/** Whether only the previous share's address is open above Share Intake. */
+/** Whether only the previous share's address is open above Share Intake, without typed text. */
 function canPopToShareIntake(state: NavigationState | undefined): boolean {
-  const names = state?.routes.map(route => route.name) ?? [];
-  return names
-    .slice(names.lastIndexOf('ShareIntake') + 1)
-    .every(name => ADDRESS_SCREENS.includes(name));
+  const routes = state?.routes ?? [];
+  const index = routes.map(route => route.name).lastIndexOf('ShareIntake');
+  return routes
+    .slice(index + 1)
+    .every(
+      ({name, key}) => ADDRESS_SCREENS.includes(name) && !hasUnsavedInput(key),
+    );
 }
 
 /** Opens Share Intake for each share. Call it once, in the member's navigator. */

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/ui/Button';
 import {FormTextField} from '@/shared/ui/FormTextField';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import {editFormSchema, joinLines} from '../model/addressText';
 
@@ -38,10 +39,12 @@ export function EditCandidateForm({
       {onRemove && (
         <Button variant="danger" label={t('edit.remove')} onPress={onRemove} />
       )}
-      <Button
-        label={t('common:actions.save')}
-        onPress={handleSubmit(values => onSave(joinLines(values.text)))}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common:actions.save')}
+          onPress={handleSubmit(values => onSave(joinLines(values.text)))}
+        />
+      </SheetFooter>
     </>
   );
 }

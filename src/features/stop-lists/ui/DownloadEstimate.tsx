@@ -14,6 +14,7 @@ import {getErrorMessage} from '@/shared/api/ApiError';
 import {ListRow, SwitchRow} from '@/shared/ui/ListRow';
 import {Notice} from '@/shared/ui/Notice';
 import {RowGroup} from '@/shared/ui/Section';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import {planDownload, type PlannedBuilding} from '../model/planDownload';
 
@@ -52,7 +53,9 @@ export function DownloadEstimate({
         ) : (
           <Notice message={t('download.nothing')} />
         )}
-        <Button label={t('common:actions.done')} onPress={onDone} />
+        <SheetFooter>
+          <Button label={t('common:actions.done')} onPress={onDone} />
+        </SheetFooter>
       </>
     );
   }
@@ -125,13 +128,15 @@ export function DownloadEstimate({
           action={{label: t('common:actions.retry'), onPress: refetch}}
         />
       )}
-      <Button
-        icon={Download}
-        label={t('download.start')}
-        isLoading={listQuery.isFetching || quotaQuery.isFetching}
-        isDisabled={buildings.length === 0 || error !== null}
-        onPress={() => onStart(buildings)}
-      />
+      <SheetFooter>
+        <Button
+          icon={Download}
+          label={t('download.start')}
+          isLoading={listQuery.isFetching || quotaQuery.isFetching}
+          isDisabled={buildings.length === 0 || error !== null}
+          onPress={() => onStart(buildings)}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -7,6 +7,7 @@ import {Button} from '@/components/ui/Button';
 import {formatStopAddress} from '@/entities/stop-list/model/formatStop';
 import {getErrorMessage} from '@/shared/api/ApiError';
 import {Notice} from '@/shared/ui/Notice';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import type {DownloadResult} from '../model/downloadBuildings';
 import type {PlannedBuilding} from '../model/planDownload';
@@ -61,7 +62,9 @@ export function DownloadReport({
           action={{label: t('common:actions.retry'), onPress: onRetry}}
         />
       )}
-      <Button label={t('common:actions.done')} onPress={onDone} />
+      <SheetFooter>
+        <Button label={t('common:actions.done')} onPress={onDone} />
+      </SheetFooter>
     </>
   );
 }

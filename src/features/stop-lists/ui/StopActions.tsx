@@ -23,6 +23,7 @@ import {getStopRouteParams} from '@/entities/stop-list/model/useStopNavigation';
 import {StopAvailability} from '@/entities/stop-list/ui/StopAvailability';
 import {StopNote} from '@/entities/stop-list/ui/StopNote';
 import {StopStatusBadge} from '@/entities/stop-list/ui/StopStatusBadge';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import {useStopCommands} from '../model/useStopCommands';
 import type {ListSheetsProps} from '../model/useStopListScreen';
@@ -163,16 +164,18 @@ export function StopActions({
             onPress={closeAnd(() => commands.deliver(adjacentStopIds))}
           />
         )}
-        <Button
-          icon={DoorOpen}
-          label={t('stop.open')}
-          onPress={closeAnd(() =>
-            navigation.navigate(
-              'AddressDetail',
-              getStopRouteParams(list.id, stop),
-            ),
-          )}
-        />
+        <SheetFooter>
+          <Button
+            icon={DoorOpen}
+            label={t('stop.open')}
+            onPress={closeAnd(() =>
+              navigation.navigate(
+                'AddressDetail',
+                getStopRouteParams(list.id, stop),
+              ),
+            )}
+          />
+        </SheetFooter>
       </View>
     </>
   );

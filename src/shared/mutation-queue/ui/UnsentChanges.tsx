@@ -10,6 +10,7 @@ import {formatAge} from '@/shared/lib/format';
 import {useDevice} from '@/shared/storage/device';
 import {Notice} from '@/shared/ui/Notice';
 import {RowGroup, Section} from '@/shared/ui/Section';
+import {SheetFooter} from '@/shared/ui/SheetBody';
 
 import type {QueueEntry} from '../model/types';
 import {useMutationQueue, useQueueSnapshot} from '../model/useMutationQueue';
@@ -81,12 +82,14 @@ export function UnsentChanges({onClose}: {onClose: () => void}): ReactElement {
               ))}
             </RowGroup>
           </Section>
-          <Button
-            variant="soft"
-            icon={RefreshCw}
-            label={t('sendNow')}
-            onPress={() => queue.start()}
-          />
+          <SheetFooter>
+            <Button
+              variant="soft"
+              icon={RefreshCw}
+              label={t('sendNow')}
+              onPress={() => queue.start()}
+            />
+          </SheetFooter>
         </>
       )}
     </>
