@@ -1,5 +1,5 @@
 export const largeViewport = {width: 390, height: 844};
-const smallViewport = {width: 320, height: 568};
+export const smallViewport = {width: 320, height: 568};
 
 export interface Variant {
   name: string;

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 
+import {useIsShortScreen} from '../lib/useIsShortScreen';
 import {Illustration} from './Illustration';
 
 interface EmptyStateProps {
@@ -23,18 +24,30 @@ export function EmptyState({
   action,
   className,
 }: EmptyStateProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+
   return (
     <View
       className={cn(
-        'grow items-center justify-center gap-2 px-6 py-6',
+        'grow items-center justify-center gap-2 px-6',
+        isShortScreen ? 'py-2' : 'py-6',
         className,
       )}>
-      <Illustration icon={icon} />
-      <Text role="heading" variant="heading" className="mt-2 text-center">
+      <Illustration icon={icon} scale={isShortScreen ? 0.5 : 1} />
+      <Text
+        role="heading"
+        variant="heading"
+        className={cn('text-center', !isShortScreen && 'mt-2')}>
         {title}
       </Text>
       <Text className="max-w-80 text-center text-muted">{message}</Text>
-      {action && <Button variant="soft" className="mt-3 px-6" {...action} />}
+      {action && (
+        <Button
+          variant="soft"
+          className={cn('px-6', isShortScreen ? 'mt-1' : 'mt-3')}
+          {...action}
+        />
+      )}
     </View>
   );
 }
