@@ -25,7 +25,6 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.dialects.postgresql.base import PGDialect
-from sqlalchemy.engine import BindTyping
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import TypeEngine
 
@@ -77,11 +76,11 @@ def precompile_query(query: AnySelect) -> TextualSelect:
     """Return `query` as text with typed parameters and columns.
 
     SQLAlchemy hashes a statement's whole expression tree on every execution, to find it in its
-    cache. For a large query, that takes about as long as PostgreSQL needs to run it.
+    cache. For the building query, that is about a sixth of the time of an execution.
     """
-    dialect = PGDialect(paramstyle="named")
-    dialect.bind_typing = BindTyping.NONE  # The driver's dialect adds the casts.
-    compiled = query.compile(dialect=dialect)
+    compiled = query.compile(dialect=PGDialect(paramstyle="pyformat"))  # type: ignore[no-untyped-call]
+    # `text` does not recognize a parameter that a cast follows directly.
+    statement = compiled.string % {name: f"(:{name})" for name in compiled.binds}
     parameters = (bindparam(name, type_=bind.type) for name, bind in compiled.binds.items())
     columns = (column(name, item.type) for name, item in query.selected_columns.items())
-    return text(compiled.string).bindparams(*parameters).columns(*columns)
+    return text(statement).bindparams(*parameters).columns(*columns)

@@ -9,7 +9,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import LCSseq
 
 from doorpath.addresses.address import Position
-from doorpath.addresses.candidates import fetch_street_names
+from doorpath.addresses.candidates import MAX_NAMES_PER_TERM, fetch_street_names
 from doorpath.addresses.normalization import Word, fold_text, normalize_street, split_words
 from doorpath.addresses.parser import Reading
 from doorpath.addresses.similarity import compare_street_names
@@ -65,7 +65,7 @@ def _join_words(words: tuple[Word, ...]) -> str:
 
 def _fetch_names(member: Member, readings: list[Reading], origin: Position) -> dict[str, int]:
     """Map the names that share a term with a reading to their flags."""
-    flags_by_prefix = {}
+    flags_by_prefix: dict[str, int] = {}
     for words in (reading.words for reading in readings):
         prefixes = build_prefix_terms(words) | build_word_prefixes(words) | build_typo_terms(words)
         flags_by_prefix |= dict.fromkeys(prefixes, 0)
@@ -111,6 +111,8 @@ def _list_variants(readings: list[Reading], names: Iterable[str]) -> Iterator[tu
             names_by_term[term].append(name)
     for reading in readings if names_by_term else ():
         for term in build_variant_lookups(reading.words):
+            if len(names_by_term[term]) >= MAX_NAMES_PER_TERM:
+                continue  # The query may have left out a name that fits as well.
             for name in names_by_term[term]:
                 is_variant = is_street_variant(reading.words, split_words(name))
                 if is_variant and not _starts_with_number_suffix(reading):

@@ -296,3 +296,13 @@ def test_an_exact_match_takes_one_query_besides_authentication(organization, sea
         search("Lindenhof 5")
 
     assert len(statements) == 2
+
+
+@pytest.mark.parametrize("text", ["Acme, Lindnhof 5", "Lindenhof", "00100", "00100 5"])
+def test_each_statement_fits_the_parse_cache_of_psycopg(organization, search, text):
+    create_building(organization, "Lindenhof", "5")
+
+    with record_statements() as statements:
+        search(text)
+
+    assert max(len(statement.encode()) for statement in statements) < 4096

@@ -2,6 +2,7 @@
 
 import pytest
 
+from doorpath.addresses.candidates import MAX_NAMES_PER_TERM
 from tests.factories import create_building
 
 
@@ -127,6 +128,17 @@ def test_does_not_link_initials_that_fit_two_buildings(organization, find_ids):
     create_building(organization, "Jacob Steenstraat", "7")
 
     assert find_ids("J. Steenstraat 7").linked is None
+
+
+def test_does_not_link_initials_that_more_streets_share_than_a_query_returns(
+    organization, find_ids
+):
+    create_building(organization, "Maa Gan Road", "7")
+    for count in range(MAX_NAMES_PER_TERM):
+        create_building(organization, f"Mi{'l' * count} Gan Road", "1")
+    create_building(organization, "Muz Gan Road", "7")
+
+    assert find_ids("7 MG Road").linked is None
 
 
 def test_does_not_take_a_stored_street_for_a_variant_of_another(organization, find_ids):
