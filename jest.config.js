@@ -24,5 +24,7 @@ module.exports = {
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
+  // A worker's heap grows with each file. A large one exits too slowly, and Jest kills it.
+  workerIdleMemoryLimit: '700MB',
   testTimeout: 120_000,
 };
