@@ -319,4 +319,5 @@ def fetch_known_cities(member: Member, city_keys: Iterable[str]) -> frozenset[st
         {"first_key": key, "last_key": key + MAX_CHARACTER if key.endswith(" ") else key}
         for key in city_keys
     ]
-    return frozenset(key for (key,) in _fetch_rows(_CITY_QUERY, member, lookups=lookups))
+    rows = _fetch_rows(_CITY_QUERY, member, lookups=lookups) if lookups else ()
+    return frozenset(key for (key,) in rows)

@@ -41,12 +41,12 @@ def get_base_name(city_key: str) -> str | None:
     return base_name if not following_words or following_words[0] in _CONNECTOR_KEYS else None
 
 
-def _is_same_qualifier_word(first: str, second: str) -> bool:
+def _is_same_qualifier_word(first: str, second: str, has_connector: bool) -> bool:
     shorter, longer = sorted((first, second), key=len)
     if shorter == longer:
         return True
-    # "Highland PA" has the code of a state and is not "Highland Park".
-    is_region_code = len(shorter) == 2 and longer in _OTHER_CITY_KEYS
+    # "Newport NE" has the code of a state and is not "Newport News", unlike "Freiburg i. Br.".
+    is_region_code = len(shorter) == 2 and not has_connector
     return not is_region_code and is_abbreviation(shorter, longer)
 
 
@@ -54,10 +54,12 @@ def has_same_qualifier(first_key: str, second_key: str) -> bool:
     """Return True for "Frankfurt a.M." and "Frankfurt/Main", but not for "Frankfurt a.O."."""
     first_name, first_words = _split_qualifier(first_key)
     second_name, second_words = _split_qualifier(second_key)
-    return (
-        first_name == second_name
-        and len(first_words) == len(second_words) > 0
-        and all(map(_is_same_qualifier_word, first_words, second_words))
+    if first_name != second_name or not first_words or len(first_words) != len(second_words):
+        return False
+    has_connector = bool(get_base_name(first_key) or get_base_name(second_key))
+    return all(
+        _is_same_qualifier_word(first, second, has_connector)
+        for first, second in zip(first_words, second_words, strict=True)
     )
 
 

@@ -1,7 +1,7 @@
 """The locality in typed text, and how it compares with the locality of a record."""
 
 import re
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Iterable, Iterator
 from enum import IntEnum
 from itertools import accumulate
 from typing import NamedTuple
@@ -22,7 +22,7 @@ from doorpath.addresses.normalization import (
     normalize_postcode,
 )
 from doorpath.addresses.parser import ALPHANUMERIC_POSTCODE, ParsedAddress, Reading
-from doorpath.addresses.recipients import find_recipients, remove_recipient
+from doorpath.addresses.recipients import remove_recipients
 from doorpath.addresses.vocabulary import CITY_MARKERS
 
 MAX_CITY_WORDS = 5
@@ -120,32 +120,21 @@ def _select_words(tokens: list[Token], postcode: re.Match[str] | None) -> list[T
     ]
 
 
-def _list_recipient_lookups(recipient: list[Token]) -> set[str]:
-    words = _select_words(recipient, None)
-    return _list_phrases(words) | {" ".join(map(get_city_word, words)) + " "}
+def _is_region_code(text: str, token: Token) -> bool:
+    """Return True for "NY", "ny" and a single letter, and False for the towns "Ås" and "北京"."""
+    source = text[token.start : token.end]
+    if len(source) == 2:
+        return source.isupper() or source.islower()
+    return len(source) == 1 or token.word.folded in _REGION_CODES
 
 
-def separate_cities(
-    addresses: Sequence[ParsedAddress], fetch_cities: Callable[[set[str]], frozenset[str]]
-) -> frozenset[str]:
-    """Decide by the stored cities whether the words around each address are a city or a name.
-
-    Removes the recipients after each address, and returns `known_cities` for `read_locality`.
-    Calls `fetch_cities` at most once, and only when such words exist.
-    """
+def list_leading_city_lookups(addresses: Iterable[ParsedAddress]) -> set[str]:
+    """Return the arguments of `fetch_known_cities` for the words before each address."""
     lookups: set[str] = set()
-    recipients = []
     for parsed in addresses:
         if parsed.readings and (leading := parsed.readings[0].leading):
             lookups |= _list_city_lookups(_select_words(leading, None))
-        for recipient in find_recipients(parsed):
-            recipients.append((parsed, recipient))
-            lookups |= _list_recipient_lookups(recipient)
-    known_cities = fetch_cities(lookups) if lookups else frozenset()
-    for parsed, recipient in recipients:
-        if known_cities.isdisjoint(_list_recipient_lookups(recipient)):
-            remove_recipient(parsed, recipient)
-    return known_cities
+    return lookups
 
 
 def read_locality(
@@ -156,12 +145,9 @@ def read_locality(
     postcode = find_postcode(parsed.text, reading.trailing) or find_postcode(
         parsed.text, reading.leading
     )
-    trailing = _select_words(reading.trailing, postcode)
+    trailing = _select_words(remove_recipients(reading.trailing), postcode)
     leading = _select_words(reading.leading, postcode)
-    # A state or country code alone names no city.
-    has_city = any(
-        len(token.word.folded) > 2 and token.word.folded not in _REGION_CODES for token in trailing
-    )
+    has_city = not all(_is_region_code(parsed.text, token) for token in trailing)
     return TypedLocality(
         postcode=postcode[0] if postcode else None,
         city_tokens=trailing if has_city else [],

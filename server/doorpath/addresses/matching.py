@@ -2,14 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from functools import partial
 from typing import NamedTuple
 
 from doorpath.addresses.address import Position
 from doorpath.addresses.candidates import fetch_exact_buildings, fetch_known_cities
 from doorpath.addresses.comparison import compare_record
-from doorpath.addresses.locality import read_locality, separate_cities
-from doorpath.addresses.normalization import normalize_house_number, normalize_postcode
+from doorpath.addresses.locality import list_leading_city_lookups, read_locality
+from doorpath.addresses.normalization import normalize_house_number, normalize_postcode, split_words
 from doorpath.addresses.parser import ParsedAddress, Reading, parse_address
 from doorpath.addresses.parts import TypedParts, extract_parts
 from doorpath.addresses.postcode_search import read_postcode_address
@@ -35,7 +34,7 @@ class _Matcher:
     def __init__(self, member: Member, addresses: list[ParsedAddress]) -> None:
         self.member = member
         self.addresses = addresses
-        self.known_cities = separate_cities(addresses, partial(fetch_known_cities, member))
+        self.known_cities = fetch_known_cities(member, list_leading_city_lookups(addresses))
         self.address_indexes = {
             reading: index
             for index, parsed in enumerate(addresses)
@@ -70,7 +69,7 @@ class _Matcher:
         parsed = self.addresses[index]
         locality = read_locality(parsed, reading, self.known_cities)
         comparison = compare_record(parsed, reading, locality, row)
-        if comparison.is_exact:
+        if comparison.is_exact and not _is_number_guessed(parsed, reading, row):
             # Prefer the reading that explains most of the text: "52 B" before unit B of "52".
             rank = comparison.number, -len(reading.street), comparison.locality
             self.matches[index].append(Match(row, reading, comparison.unit, rank))
@@ -85,6 +84,14 @@ class _Matcher:
         for row in fetch_exact_buildings(self.member, indexes_by_key, by_postcode=True):
             for index in indexes_by_key[row.postcode_key, row.number_key]:
                 self.matches[index].append(Match(row, None, self.addresses[index].unit))
+
+
+def _is_number_guessed(parsed: ParsedAddress, reading: Reading, row: AnyRow) -> bool:
+    """Return True for "Three Oaks Road", which may be a street alone, and "3 Oaks Road"."""
+    if not reading.layout.has_number_word:
+        return False
+    number_word = parsed.tokens[reading.layout.number_range.start].word
+    return number_word not in split_words(row.formatted_address)
 
 
 def _select_best_matches(matches: list[Match]) -> list[Match]:

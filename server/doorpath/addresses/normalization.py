@@ -12,6 +12,7 @@ from rapidfuzz.distance import LCSseq
 from doorpath.addresses.number_words import (
     CARDINALS,
     HOUSE_NUMBER_WORDS,
+    NUMBERS_AFTER_STREET_TYPE,
     ORDINAL_ENDINGS,
     ORDINALS,
     combine_numbers,
@@ -19,6 +20,7 @@ from doorpath.addresses.number_words import (
 from doorpath.addresses.vocabulary import (
     ABBREVIATIONS,
     COMPOUND_ENDINGS,
+    DIRECTIONS,
     NUMBER_CLASSIFIERS,
     NUMBER_MARKERS,
     NUMBER_SUFFIXES,
@@ -145,6 +147,7 @@ def _index_spellings(groups: dict[str, tuple[str, ...]]) -> dict[str, str]:
 _CANONICAL_WORDS = (
     _index_spellings(SPELLINGS) | _index_spellings(CARDINALS) | _index_spellings(ORDINALS)
 )
+_NUMBERS_AFTER_STREET_TYPE = _index_spellings(NUMBERS_AFTER_STREET_TYPE)
 CANONICAL_NUMBER_SUFFIXES = _index_spellings(NUMBER_SUFFIXES)
 
 
@@ -198,6 +201,8 @@ def list_name_words(tokens: Sequence[Token]) -> tuple[Word, ...]:
     words: list[Word] = []
     for index, token in enumerate(tokens):
         word = token.word
+        if word.folded in _NUMBERS_AFTER_STREET_TYPE and words and words[0].is_street_type:
+            word = Word(word.folded, _NUMBERS_AFTER_STREET_TYPE[word.folded])
         if words and words[-1].canonical.isdigit():
             previous = words[-1]
             value = None
@@ -227,9 +232,21 @@ def is_abbreviation(short: str, full: str) -> bool:
     )
 
 
-def build_name_key(words: Iterable[Word]) -> str:
+def _is_named_by_direction(words: Sequence[Word]) -> bool:
+    """Return True for "East Street" and "N Street NW", and False for "E St Paul Street"."""
+    return (
+        len(words) > 1
+        and words[0].canonical in DIRECTIONS
+        and words[1].is_street_type
+        and all(word.canonical in DIRECTIONS for word in words[2:])
+    )
+
+
+def build_name_key(words: Sequence[Word]) -> str:
     """Join `words` without spaces, so that joined and split compound names compare equal."""
     key = ""
+    if _is_named_by_direction(words):  # "E Street" is not "East Street".
+        key, words = words[0].folded, words[1:]
     for _, canonical in words:
         if canonical not in OPTIONAL_STREET_TYPES:
             key += f"-{canonical}" if key[-1:].isdigit() and canonical[:1].isdigit() else canonical

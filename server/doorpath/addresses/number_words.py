@@ -8,27 +8,35 @@ from doorpath.addresses.vocabulary import parse_groups, parse_words
 
 CARDINALS = parse_groups(
     """
-    1 one | 2 two deux dos dois due ii | 3 three trois tres iii | 4 four quatre cuatro quattro iv
-    | 5 five cinq cinco cinque | 6 six seis vi | 7 seven sept siete sete sette vii
-    | 8 eight huit ocho oito viii | 9 nine neuf nueve nove ix | 10 ten dix diez dez dieci
-    | 11 eleven onze once undici xi | 12 twelve douze doce doze dodici xii
-    | 13 thirteen treize trece treze xiii | 14 fourteen quatorze catorce xiv
-    | 15 fifteen quinze quince xv | 16 sixteen seize dieciséis xvi | 17 seventeen diecisiete xvii
-    | 18 eighteen dieciocho xviii | 19 nineteen diecinueve xix | 20 twenty vingt veinte venti xx
-    | 21 xxi | 22 xxii | 23 xxiii | 24 ventiquattro xxiv | 25 veinticinco venticinque xxv
-    | 30 thirty trente treinta | 40 forty | 50 fifty | 60 sixty | 70 seventy | 80 eighty
-    | 90 ninety | 100 hundred
+    1 one | 2 two ii | 3 three iii | 4 four iv | 5 five | 6 six vi | 7 seven vii | 8 eight viii
+    | 9 nine ix | 10 ten | 11 eleven xi | 12 twelve xii | 13 thirteen xiii | 14 fourteen xiv
+    | 15 fifteen xv | 16 sixteen xvi | 17 seventeen xvii | 18 eighteen xviii | 19 nineteen xix
+    | 20 twenty xx | 21 xxi | 22 xxii | 23 xxiii | 24 xxiv | 25 xxv | 30 thirty | 40 forty
+    | 50 fifty | 60 sixty | 70 seventy | 80 eighty | 90 ninety | 100 hundred
+    """
+)
+
+# Words that are a number only after a street type: "Calle Quince" is "Calle 15", but
+# "Quince Street" is not "15th Street". "Dos" is left out, since it is a Portuguese particle.
+NUMBERS_AFTER_STREET_TYPE = parse_groups(
+    """
+    1 premier primo primero | 2 deux dois due segundo | 3 trois tres tercero
+    | 4 quatre cuatro quattro cuarto | 5 cinq cinco cinque quinto quinta | 6 seis
+    | 7 sept siete sete sette | 8 huit ocho oito | 9 neuf nueve nove | 10 dix diez dez dieci
+    | 11 onze once undici | 12 douze doce doze dodici | 13 treize trece treze | 14 quatorze catorce
+    | 15 quinze quince | 16 seize dieciséis | 17 diecisiete | 18 dieciocho | 19 diecinueve
+    | 20 vingt veinte venti | 24 ventiquattro | 25 veinticinco venticinque | 30 trente treinta
     """
 )
 
 ORDINALS = parse_groups(
     """
-    1 first premier première eerste erste erster primero primera primeiro primeira primo
+    1 first première eerste erste erster primera primeiro primeira
       pierwszego första første первая первый
-    | 2 second deuxième tweede zweite zweiter segundo segunda вторая второй
-    | 3 third troisième derde dritte dritter tercero tercera terceira trzeciego tredje третья третий
-    | 4 fourth quatrième vierde vierte vierter cuarto cuarta quarta fjärde четвертая четвертый
-    | 5 fifth cinquième vijfde fünfte quinto quinta пятая пятый
+    | 2 second deuxième tweede zweite zweiter segunda вторая второй
+    | 3 third troisième derde dritte dritter tercera terceira trzeciego tredje третья третий
+    | 4 fourth quatrième vierde vierte vierter cuarta quarta fjärde четвертая четвертый
+    | 5 fifth cinquième vijfde fünfte пятая пятый
     | 6 sixth sixième zesde sechste sexta шестая шестой
     | 7 seventh septième zevende séptima седьмая седьмой
     | 8 eighth huitième achtste octava восьмая восьмой

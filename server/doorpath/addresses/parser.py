@@ -223,16 +223,13 @@ def _list_numberless_layouts(tokens: list[Token]) -> Iterator[Layout]:
             start = end
 
 
-def _list_number_word_layouts(
-    text: str, tokens: list[Token], layouts: list[Layout]
-) -> Iterator[Layout]:
-    """Yield "One Broadway" as a number and a street, unless `layouts` give it a house number."""
+def _list_number_word_layouts(text: str, tokens: list[Token]) -> Iterator[Layout]:
+    """Yield "One Broadway" as a number and a street."""
     for index, token in enumerate(tokens):
         if (
             token.word.folded in HOUSE_NUMBER_WORDS
             and _starts_segment(tokens, index)
             and not _starts_segment(tokens, index + 1)
-            and not any(item.plausibility > 0 and index in item.street_range for item in layouts)
         ):
             numbers = list_house_numbers(text, [token], country=None)
             street = range(index + 1, _find_segment_end(tokens, index + 1))
@@ -246,8 +243,8 @@ def parse_address(text: str, country: str | None = None) -> ParsedAddress:
     address_text, unit = extract_unit(remove_remarks(line, country))
     tokens = tokenize_text(address_text)[:MAX_TOKENS]
     layouts = list(_list_layouts(address_text, tokens, country))
-    layouts += list(_list_number_word_layouts(address_text, tokens, layouts))
     if not any(layout.plausibility > 0 for layout in layouts):
+        layouts += _list_number_word_layouts(address_text, tokens)
         layouts += _list_numberless_layouts(tokens)
     layouts.sort(key=lambda layout: -layout.plausibility)
     readings = [

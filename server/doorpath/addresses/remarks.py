@@ -1,9 +1,11 @@
-"""Removes text that is certainly no part of the address. `recipients.py` handles doubtful text."""
+"""Removes text that is certainly no part of the address."""
 
 import re
 
 from doorpath.addresses.normalization import FIRST_NUMBER_PATTERN, join_alternatives, split_words
 from doorpath.addresses.remark_vocabulary import (
+    AMBIGUOUS_INSTRUCTION_WORDS,
+    ARTICLES,
     FILLER_WORDS,
     INSTRUCTION_WORDS,
     NUMBER_LABELS,
@@ -17,7 +19,8 @@ from doorpath.addresses.vocabulary import COUNTRY_NAMES
 _SEGMENT_END = r"(?=[,()]| - |$)"
 
 _PHONE_NUMBER = (
-    rf"\b(?:{join_alternatives(PHONE_LABELS)})[.: ]+\+?\(?\d[\d /().-]{{5,}}\d"
+    # "Mobile 36602-1234" is a town with its postcode.
+    rf"\b(?:{join_alternatives(PHONE_LABELS)})[.: ]+(?!\d{{5}}-\d{{4}}\b)\+?\(?\d[\d /().-]{{5,}}\d"
     r"|\+\d[\d /()-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b0(?:[ ./-]?\d){9,11}\b"
 )
 _LABELED_NUMBER = (
@@ -32,19 +35,24 @@ _HOURS = r"(?:\d{1,2}-)?\d{1,2}(?: ?pm| ?uhr| ?uur)\b"
 _TIME = rf"{_TIME_PREFIX}(?:{_CLOCK_TIME}|{_HOURS})"
 _AMOUNT = r"[£€$] ?\d+(?:[.,]\d\d\b)?|\b\d+[.,]\d\d ?(?:€|eur\b)"
 _DATA_PATTERN = re.compile(
-    rf"(?<!\w)(?:{_PHONE_NUMBER}|{_LABELED_NUMBER}|{_EMAIL_ADDRESS}|{_TRACKING_NUMBER}|{_TIME}"
-    rf"|{_AMOUNT})",
+    rf"(?<!\w)(?:{_PHONE_NUMBER}|{_EMAIL_ADDRESS}|{_TRACKING_NUMBER}|{_AMOUNT}"
+    rf"|(?P<short_number>{_LABELED_NUMBER}|{_TIME}))",
     re.IGNORECASE,
 )
+_STREET_WITHOUT_NUMBER_PATTERN = re.compile(r"\D*\w ")
 
 _CARE_OF = r"\b(?:c/o|z\. ?hd\.?|t\.a\.v\.?|attn:?) [^,\d]+(?=,|$| \d{4})"
 _QUANTITY = (
     rf"(?<=[ (])\d{{1,3}}(?:[.,]\d+(?= ?kg))? ?(?:x )?(?:{join_alternatives(SHIPMENT_WORDS)})\.?"
     rf"{_SEGMENT_END}|(?<= )x\d{{1,2}}{_SEGMENT_END}|(?<=, )\d{{1,2}}x{_SEGMENT_END}"
 )
+_FILLER = rf"(?:{join_alternatives(FILLER_WORDS)})"
+_ARTICLE = rf"(?:{join_alternatives(ARTICLES)})"
+_AMBIGUOUS_WORD = rf"(?:{join_alternatives(AMBIGUOUS_INSTRUCTION_WORDS)})"
 _INSTRUCTION = (
-    rf"(?:(?:[,(]| -) ?(?:(?:{join_alternatives(FILLER_WORDS)}) )*"
-    rf"(?:{join_alternatives(INSTRUCTION_WORDS)}|ring (?:the )?bell|ring twice|de buren)"
+    rf"(?:(?:[,(]| -) ?(?:(?:{_FILLER}|{_ARTICLE}) )*"
+    rf"(?:{join_alternatives(INSTRUCTION_WORDS)}|ring (?:the )?bell|ring twice|de buren"
+    rf"|{_FILLER} (?:{_ARTICLE} )?{_AMBIGUOUS_WORD}|{_AMBIGUOUS_WORD} {_FILLER})"
     rf"| (?:{join_alternatives(REQUEST_WORDS)}))\b"
     r"(?P<instruction>[^,)]*?)(?:\)|(?=,|$| \d{4,5} \w))"
 )
@@ -54,6 +62,7 @@ _TRAILING_REMARK_PATTERN = re.compile(f"{_CARE_OF}|{_QUANTITY}|{_INSTRUCTION}", 
 # none, and testing for that is several times faster than the patterns above.
 _KEYWORDS = (
     INSTRUCTION_WORDS
+    | AMBIGUOUS_INSTRUCTION_WORDS
     | NUMBER_LABELS
     | PHONE_LABELS
     | SHIPMENT_WORDS
@@ -63,6 +72,12 @@ _SIGN_PATTERN = re.compile(r"[@:/£€$+]|\d(?:[ ./()-]{0,2}\d){9}")
 _WORD_PATTERN = re.compile(r"[^\W\d]+")
 
 _EMPTY_SEGMENT_PATTERN = re.compile(r"[ (#-]*,[ ,)-]*")
+
+
+def _replace_data(match: re.Match[str]) -> str:
+    """Keep the first number after a street, as in "Berga 1:23" and "Rue de la Commande 120"."""
+    follows_street = _STREET_WITHOUT_NUMBER_PATTERN.fullmatch(match.string, 0, match.start())
+    return match[0] if match["short_number"] and follows_street else ","
 
 
 def _replace_trailing_remark(match: re.Match[str]) -> str:
@@ -75,7 +90,7 @@ def _replace_trailing_remark(match: re.Match[str]) -> str:
 def _remove_phrases(text: str) -> str:
     if _KEYWORDS.isdisjoint(_WORD_PATTERN.findall(text.lower())) and not _SIGN_PATTERN.search(text):
         return text
-    address = _DATA_PATTERN.sub(",", text)
+    address = _DATA_PATTERN.sub(_replace_data, text)
     first_number = FIRST_NUMBER_PATTERN.search(address)
     first_word = _WORD_PATTERN.search(address)
     if first_number is None:

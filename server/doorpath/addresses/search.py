@@ -1,6 +1,5 @@
 """Address search. The street is first looked up as typed, and by similarity only if needed."""
 
-from functools import partial
 from typing import NamedTuple
 
 from doorpath.addresses.address import Position
@@ -14,8 +13,8 @@ from doorpath.addresses.comparison import Boundary, Comparison, NumberFit, compa
 from doorpath.addresses.locality import (
     LocalityFit,
     TypedLocality,
+    list_leading_city_lookups,
     read_locality,
-    separate_cities,
 )
 from doorpath.addresses.normalization import get_base_number
 from doorpath.addresses.parser import Layout, ParsedAddress, Reading, parse_address
@@ -81,9 +80,7 @@ class Candidate(NamedTuple):
     @property
     def has_typed_number(self) -> bool:
         """Whether the text has a house number. "Seven Sisters Road" may be a street alone."""
-        if self.layout.has_number_word:
-            return self.is_exact
-        return bool(self.layout.numbers) and self.is_likely
+        return bool(self.layout.numbers) and not self.layout.has_number_word and self.is_likely
 
     @property
     def is_conclusive(self) -> bool:
@@ -108,7 +105,7 @@ class _StreetSearch:
         self.member = member
         self.parsed = parsed
         self.origin = origin
-        self.known_cities = separate_cities([parsed], partial(fetch_known_cities, member))
+        self.known_cities = fetch_known_cities(member, list_leading_city_lookups([parsed]))
         self.localities: dict[Reading, TypedLocality] = {}
 
     def find_candidates(self) -> list[Candidate]:

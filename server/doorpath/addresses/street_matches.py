@@ -120,14 +120,18 @@ def _list_variants(readings: list[Reading], names: Iterable[str]) -> Iterator[tu
 
 
 def find_variant_streets(member: Member, readings: list[Reading]) -> list[StreetMatch]:
-    """Return the streets that `readings` name by a variant and that do not exist as typed."""
+    """Return a match for each reading that is no stored street and a variant of exactly one."""
     terms = {term for reading in readings for term in build_variant_lookups(reading.words)}
     names = fetch_street_names(member, dict.fromkeys(terms, VARIANT_FLAG))
     stored_keys = set(map(normalize_street, names))
     unknown_readings = [reading for reading in readings if reading.street_key not in stored_keys]
+    keys_by_reading = defaultdict(set)
+    for reading, name in _list_variants(unknown_readings, names):
+        keys_by_reading[reading].add(normalize_street(name))
     return [
-        StreetMatch(reading, normalize_street(name), VARIANT_COST)
-        for reading, name in _list_variants(unknown_readings, names)
+        StreetMatch(reading, street_keys.pop(), VARIANT_COST)
+        for reading, street_keys in keys_by_reading.items()
+        if len(street_keys) == 1
     ]
 
 

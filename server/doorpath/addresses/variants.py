@@ -3,7 +3,7 @@
 - Initials: "J.F. Kennedylaan" for "John F. Kennedylaan", "MLK Blvd" for "Martin Luther King Blvd".
 - A title that only one has, beside a full name: "Dr Martin Luther King Jr Blvd".
 - Particles after a leading street type: "Calle Alcalá" for "Calle de Alcalá".
-- The position of the street type: "Мира проспект" for "проспект Мира".
+- The position of a Russian street type: "Мира проспект" for "проспект Мира".
 """
 
 import re
@@ -20,7 +20,13 @@ from doorpath.addresses.normalization import (
     split_compound,
 )
 from doorpath.addresses.parser import has_street_type
-from doorpath.addresses.vocabulary import DIRECTIONS, OPTIONAL_STREET_TYPES, PARTICLES, TITLES
+from doorpath.addresses.vocabulary import (
+    DIRECTIONS,
+    MOVABLE_STREET_TYPES,
+    OPTIONAL_STREET_TYPES,
+    PARTICLES,
+    TITLES,
+)
 
 MAX_STEM_LENGTH = 30
 # Shorter names are not looked up by their initials, which too many streets share.
@@ -33,6 +39,8 @@ class _Name(NamedTuple):
     words: tuple[Word, ...]
     """The words besides street types and titles. The last one has no compound ending."""
     street_types: tuple[str, ...]
+    type_positions: tuple[tuple[bool, bool], ...]
+    """Whether words precede and follow each fixed type: "Park Grove" is not "Grove Park"."""
     titles: frozenset[str]
     starts_with_type: bool
     may_have_direction: bool
@@ -51,6 +59,7 @@ def _is_acronym(word: Word) -> bool:
 @lru_cache(maxsize=CACHE_SIZE)
 def _split_name(street: tuple[Word, ...]) -> _Name:
     words, street_types, titles = [], [], set()
+    type_indexes = []
     type_count = sum(map(has_street_type, street))
     for index, word in enumerate(street):
         # "Dr" and "R" are street types only in a name that has no other.
@@ -61,6 +70,8 @@ def _split_name(street: tuple[Word, ...]) -> _Name:
             words.append(word)
         elif word.canonical not in OPTIONAL_STREET_TYPES:
             street_types.append(word.canonical)
+            if word.canonical not in MOVABLE_STREET_TYPES:
+                type_indexes.append(len(words))
     starts_with_type = bool(street) and street[0].is_street_type and not titles & {"dr"}
     ends_in_compound = bool(words) and not _is_initial(words[-1]) and has_street_type(words[-1])
     if ends_in_compound:
@@ -68,9 +79,15 @@ def _split_name(street: tuple[Word, ...]) -> _Name:
         if ending:
             words[-1] = normalize_word(stem)
             street_types.append(ending)
+            type_indexes.append(len(words))
     may_have_direction = not starts_with_type and not ends_in_compound
     return _Name(
-        tuple(words), tuple(street_types), frozenset(titles), starts_with_type, may_have_direction
+        words=tuple(words),
+        street_types=tuple(street_types),
+        type_positions=tuple((index > 0, index < len(words)) for index in type_indexes),
+        titles=frozenset(titles),
+        starts_with_type=starts_with_type,
+        may_have_direction=may_have_direction,
     )
 
 
@@ -112,20 +129,28 @@ def _is_short_form(short: Word, full: Word) -> bool:
     return (_is_initial(short) or _is_acronym(short)) and is_abbreviation(short.folded, full.folded)
 
 
+def _is_same_direction(first: Word, second: Word) -> bool:
+    return first.canonical == second.canonical and first.canonical in DIRECTIONS
+
+
 def _are_same_words(first: Sequence[Word], second: Sequence[Word], has_directions: bool) -> bool:
-    if len(first) != len(second) or not first:
+    if len(first) != len(second):
         return False
-    pairs = [
+    # A direction is neither a surname nor an initial: "K Street NE" is not "Kearny Street NE".
+    pairs = [pair for pair in zip(first, second, strict=True) if not _is_same_direction(*pair)]
+    differences = [
         sorted(pair, key=lambda word: len(word.folded))
-        for pair in zip(first, second, strict=True)
+        for pair in pairs
         if pair[0].canonical != pair[1].canonical
     ]
-    if not all(_is_short_form(short, full) for short, full in pairs):
+    if not pairs or not all(_is_short_form(short, full) for short, full in differences):
         return False
-    if has_directions and pairs and all(short.folded in DIRECTIONS for short, _ in pairs):
+    if has_directions and differences and all(word.folded in DIRECTIONS for word, _ in differences):
         return False
-    is_acronym = len(first) > 1 and any(all(map(_is_initial, words)) for words in (first, second))
-    return is_acronym or first[-1].canonical == second[-1].canonical
+    names = zip(*pairs, strict=True)
+    is_acronym = len(pairs) > 1 and any(all(map(_is_initial, words)) for words in names)
+    first_surname, second_surname = pairs[-1]
+    return is_acronym or first_surname.canonical == second_surname.canonical
 
 
 def _remove_particles(words: Sequence[Word]) -> list[Word]:
@@ -144,7 +169,7 @@ def _omits_particles(short: Sequence[Word], full: Sequence[Word], has_directions
 
 def is_street_variant(typed: Sequence[Word], stored: Sequence[Word]) -> bool:
     first, second = _split_name(tuple(typed)), _split_name(tuple(stored))
-    if first.street_types != second.street_types:
+    if first.street_types != second.street_types or first.type_positions != second.type_positions:
         return False
     first_words, second_words = _expand_acronyms(first.words), _expand_acronyms(second.words)
     # "Bosstraat" is not "Burgemeester Bosstraat", and "Gen. Bosstraat" is neither.

@@ -77,6 +77,9 @@ UNABBREVIATED_ENDINGS = tuple(
 # Canonical street types that mean plain "street" and are left out as often as written.
 OPTIONAL_STREET_TYPES = parse_words("ul odos")
 
+# Canonical street types that are written before or after the name.
+MOVABLE_STREET_TYPES = parse_words("prosp per bul nab sh proezd ploshchad")
+
 PARTICLES = parse_words(
     "the of de du des la le les l d del della dei di da do dos das el los las "
     "van von der den het am an im in auf zum zur"
@@ -131,7 +134,7 @@ POST_BOX_NAMES = parse_words("pobox box postfach postbus postboks bp apartado")
 # Words that turn a city's name into another city's, as in "Miami Beach".
 OTHER_CITY_WORDS = parse_words(
     "city beach heights hills park springs falls lake lakes gardens grove shores township "
-    "junction village valley ridge point center centre"
+    "junction village valley ridge point center centre town harbor harbour bay creek river island"
 )
 
 # Names with one of those words that still mean the same city.
