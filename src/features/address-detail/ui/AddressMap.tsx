@@ -1,7 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {getDoorPath} from '@/entities/building/model/directions';
 import type {Directions} from '@/entities/building/model/types';
@@ -10,11 +9,8 @@ import type {MapPadding} from '@/shared/adapters/types';
 import {getDistanceMeters, type Coordinates} from '@/shared/lib/coordinates';
 import {useDevicePosition} from '@/shared/lib/useDevicePosition';
 import {createPositionMarker} from '@/shared/ui/map/createPositionMarker';
-import type {Size} from '@/shared/ui/map/createProjection';
 import {MapPanel} from '@/shared/ui/map/MapPanel';
 import {MapPin} from '@/shared/ui/map/MapPin';
-
-import {isPinCovered} from '../model/isPinCovered';
 
 const PIN_ZOOM = 17.8;
 const MARKER_ZOOM = 19;
@@ -37,7 +33,6 @@ export function AddressMap({
 }: AddressMapProps): ReactElement {
   const {t} = useTranslation('addressDetail');
   const position = useDevicePosition();
-  const [size, setSize] = useState<Size | null>(null);
   const pin = {lat, lng};
   const isNearby =
     position && getDistanceMeters(position, pin) < MAX_POSITION_DISTANCE_METERS;
@@ -55,29 +50,24 @@ export function AddressMap({
     }),
     [lat, lng, markers],
   );
-  const isPinHidden =
-    size && isPinCovered(pin, markers, {camera, size, padding});
-  const pinMarker = {
-    id: 'building',
-    position: pin,
-    element: <MapPin icon={Building2} label={label} isCurrent={!directions} />,
-  };
 
   return (
-    <View
-      className="absolute inset-0"
-      onLayout={event => setSize(event.nativeEvent.layout)}>
-      <MapPanel
-        isSatellite
-        label={t('mapLabel')}
-        camera={camera}
-        padding={padding}
-        markers={[
-          ...(isNearby ? [createPositionMarker(position)] : []),
-          ...(isPinHidden ? [] : [pinMarker]),
-          ...createMapMarkers(markers, doorId),
-        ]}
-      />
-    </View>
+    <MapPanel
+      isSatellite
+      label={t('mapLabel')}
+      camera={camera}
+      padding={padding}
+      markers={[
+        ...(isNearby ? [createPositionMarker(position)] : []),
+        {
+          id: 'building',
+          position: pin,
+          element: (
+            <MapPin icon={Building2} label={label} isCurrent={!directions} />
+          ),
+        },
+        ...createMapMarkers(markers, doorId),
+      ]}
+    />
   );
 }
