@@ -39,7 +39,8 @@ _DATE_PATTERN = re.compile(
 )
 _REMARK_PATTERN = re.compile(r"(?<=\w), ?[^\W\d]{4,}\D*$")
 _POSTCODE_AND_CITY_PATTERN = re.compile(r"(\d{4,5}) (\D{3,})")
-_GROUPED_POSTCODE_PATTERN = re.compile(r"(\d{1,3})[,.](\d{3})")
+# A space after three digits belongs to the postcode, as in India's "110 001".
+_GROUPED_POSTCODE_PATTERN = re.compile(r"\d{1,3}([,.'’]\d{3})+|[1-9]\d?( \d{3})+")
 # "98,100" is two neighbouring houses.
 _GROUPED_NUMBER_PATTERN = re.compile(r"(?!9\d,10\d)[1-9]\d?[,. '’]\d{3}")
 _STATE_CODE_PATTERN = re.compile(r"[A-Z]{2}")
@@ -77,8 +78,7 @@ def read_source_id(value: object) -> str:
 def read_postcode(value: object) -> str:
     """Return the postcode without the thousands separator of a number format, as in "10,115"."""
     text = read_text(value, "postcode")
-    match = _GROUPED_POSTCODE_PATTERN.fullmatch(text)
-    return match[1] + match[2] if match else text
+    return re.sub(r"\D", "", text) if _GROUPED_POSTCODE_PATTERN.fullmatch(text) else text
 
 
 def split_locality(postcode: str, city: str) -> tuple[str, str]:
@@ -98,7 +98,6 @@ def _list_keys(text: str) -> list[str]:
 
 def join_street(prefix: str, name: str, *endings: str) -> str:
     """Join "N", "Main" and "St", leaving out a part that `name` already has."""
-
     if not prefix and not any(endings):
         return name
     # The "North" of "N North Ave" and the "St" of "St Marks St" belong to the name.

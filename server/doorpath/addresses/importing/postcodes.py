@@ -16,12 +16,12 @@ from doorpath.organizations.time_zones import get_country_by_time_zone
 LOWEST_POSTCODES: dict[str, tuple[str, ...]] = {
     **dict.fromkeys(["AM", "NO", "ZA"], ("0001",)),
     **dict.fromkeys(["AU", "DK", "GE", "NZ", "PH"], ("0100",)),
-    **dict.fromkeys(["FI", "IT", "PL"], ("00001",)),
+    **dict.fromkeys(["FI", "IT", "KE", "LK", "PL", "VA"], ("00001",)),
     **dict.fromkeys(
         ["DE", "DZ", "ES", "FR", "GT", "KR", "LT", "MX", "MY", "PE", "SK", "TR", "UA"], ("01000",)
     ),
     **dict.fromkeys(["PR", "US", "VI"], ("00501", "005010000")),
-    **dict.fromkeys(["CO", "EC", "RO", "SG"], ("010000",)),
+    **dict.fromkeys(["CN", "CO", "EC", "KZ", "RO", "SG"], ("010000",)),
     "BR": ("01000000",),
     "JP": ("0010000",),
 }
@@ -60,7 +60,11 @@ class PostcodeRestorer:
         self.organization_country = organization_country
         self.named_country = named_country
         self._zero_postcode_by_city: dict[str, str] = {}
-        self._unverified_postcode_by_city: dict[str, str] = {}
+        self._unverified_postcode_by_city_and_length: dict[tuple[str, int], str] = {}
+
+    def pad_numeric_cell(self, postcode: str) -> str:
+        """Pad the value of a numeric cell, which a number format can display with its zeros."""
+        return _pad_postcode(postcode, self.named_country or self.organization_country)
 
     def restore_zeros(self, postcode: str, city: str, lat: float | None, lng: float | None) -> str:
         """Return the complete form of `postcode`, which consists of digits."""
@@ -78,7 +82,7 @@ class PostcodeRestorer:
 
     def _resolve(self, postcode: str, city: str, countries: frozenset[str]) -> str:
         """Handle a row without coordinates, or at a border between `countries`."""
-        if self.named_country:
+        if self.named_country and (not countries or self.named_country in countries):
             return _pad_postcode(postcode, self.named_country)
         if not countries or self.organization_country in countries:
             countries = frozenset({self.organization_country})
@@ -87,16 +91,15 @@ class PostcodeRestorer:
             message = f"{postcode!r} may be {padded!r}, as spreadsheets drop leading zeros"
             raise RowError(f"{message}. {_REMEDY}", "postcode")
         if city:
-            shortest = self._unverified_postcode_by_city.get(city, postcode)
-            self._unverified_postcode_by_city[city] = min(shortest, postcode, key=len)
+            self._unverified_postcode_by_city_and_length[city, len(postcode)] = postcode
         return postcode
 
     def check_cities(self) -> None:
-        """Refuse a city that has postcodes with a leading zero, and shorter ones without."""
-        for city, postcode in self._unverified_postcode_by_city.items():
-            other = self._zero_postcode_by_city.get(city, "")
-            if len(postcode) < len(other):
+        """Refuse a city that has postcodes with leading zeros, and others shorter by the zeros."""
+        for city, complete in self._zero_postcode_by_city.items():
+            length = len(complete.lstrip("0"))
+            if postcode := self._unverified_postcode_by_city_and_length.get((city, length)):
                 raise ImportFileError(
-                    f"{city} has the postcodes {other!r} and {postcode!r}, which has lost a "
+                    f"{city} has the postcodes {complete!r} and {postcode!r}, which has lost a "
                     f"leading zero. {_REMEDY}"
                 )

@@ -35,6 +35,7 @@ from doorpath.addresses.normalization import normalize_house_number, normalize_s
 from doorpath.organizations.models import Organization
 
 MAX_REPORTED_ERRORS = 1000
+NUMERIC_CELL_TYPES = (int, float)
 # A region has this many streets, postcodes or house numbers, in any order.
 CACHE_SIZE = 32_768
 # Coordinates count as swapped when they are far from the organization and near it if swapped.
@@ -111,6 +112,8 @@ def _create_row_reader(
             number = parts.house_number
             postcode, city = read_locality(postcode or parts.postcode, city or parts.city)
         if postcode.isdecimal():
+            if lat is None and isinstance(cells[postcode_index], NUMERIC_CELL_TYPES):
+                postcode = postcodes.pad_numeric_cell(postcode)
             postcode = postcodes.restore_zeros(postcode, city, lat, lng)
         elif not postcode and lat is None:  # Only the state tells two cities of one name apart.
             city = append_state_code(city, read_text(cells[indexes["state"]], "state"))
