@@ -51,7 +51,7 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 def disable_statement_timeout() -> None:
-    """Lift the statement timeout for the current transaction, for imports and exports."""
+    """Lift the statement and response timeouts for the transaction of an import or export."""
     disable_timeouts(db.session.connection())
 
 

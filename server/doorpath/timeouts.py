@@ -38,26 +38,29 @@ class ResponseTimeoutConnection(psycopg.Connection):
 
 
 def enforce_response_timeout(engine: Engine, statement_timeout_seconds: int) -> None:
+    timeout_seconds = statement_timeout_seconds + RESPONSE_TIMEOUT_MARGIN_SECONDS
+
     def open_connection(
         _dialect: Dialect, _entry: ConnectionPoolEntry, args: list[Any], kwargs: dict[str, Any]
     ) -> ResponseTimeoutConnection:
-        return ResponseTimeoutConnection.connect(*args, **kwargs)
+        connection = ResponseTimeoutConnection.connect(*args, **kwargs)
+        # SQLAlchemy queries a new connection before its first checkout.
+        connection.response_timeout_seconds = timeout_seconds
+        return connection
 
-    def set_response_timeout(
+    def restore_response_timeout(
         connection: ResponseTimeoutConnection,
         _entry: ConnectionPoolEntry,
         _proxy: PoolProxiedConnection,
     ) -> None:
-        connection.response_timeout_seconds = (
-            statement_timeout_seconds + RESPONSE_TIMEOUT_MARGIN_SECONDS
-        )
+        connection.response_timeout_seconds = timeout_seconds
 
     event.listen(engine, "do_connect", open_connection)
-    event.listen(engine, "checkout", set_response_timeout)
+    event.listen(engine, "checkout", restore_response_timeout)
 
 
 def disable_timeouts(connection: Connection) -> None:
-    """Lift the statement timeout and the response timeout for the current transaction."""
+    """Lift the statement timeout for the transaction, and the response timeout for the checkout."""
     connection.execute(text("SET LOCAL statement_timeout = 0"))
     driver_connection = cast(ResponseTimeoutConnection, connection.connection.driver_connection)
     driver_connection.response_timeout_seconds = None

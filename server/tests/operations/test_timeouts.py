@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import create_engine, func, select
+from sqlalchemy import create_engine, event, func, select
 from sqlalchemy.exc import OperationalError
 
 from doorpath import timeouts
@@ -22,6 +22,13 @@ def test_a_connection_without_a_response_is_invalidated(engine):
         connection.execute(SLOW_STATEMENT)
 
     assert raised.value.connection_invalidated
+
+
+def test_the_response_timeout_applies_before_the_first_checkout(engine):
+    event.listen(engine, "connect", lambda connection, _: connection.execute("SELECT pg_sleep(2)"))
+
+    with pytest.raises(OperationalError):
+        engine.connect()
 
 
 def test_disabled_timeouts_allow_a_slow_statement(engine):
