@@ -44,7 +44,7 @@ test('the members screen shows all of Retry while offline', async ({
   await expect(getButton(page, 'Retry')).toBeInViewport({ratio: 1});
 });
 
-test('a building pin that markers would cover is omitted', async ({
+test('the building pin stays on the map after the unlock', async ({
   device,
   page,
   organization,
@@ -58,5 +58,5 @@ test('a building pin that markers would cover is omitted', async ({
   await pressButton(page, 'Unlock directions');
 
   await expect(map.getByRole('img', {name: /Main entrance/})).toBeVisible();
-  await expect(pin).toBeHidden();
+  await expect(pin).toBeVisible();
 });
